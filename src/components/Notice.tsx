@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface NoticeProps {
+  message: string;
+  icon?: IconName;
+  actions?: { label: string; onPress: () => void }[];
+  onDismiss?: () => void;
+}
+
+/** A pill with a message. Its actions follow the message, or wrap below a long one. */
+export const Notice = ({ message, icon, actions = [], onDismiss }: NoticeProps): ReactElement => {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      className="w-full max-w-md flex-row items-center gap-2 self-center rounded-3xl border border-hairline bg-surface/95 pl-4 pr-1"
+    >
+      {icon && <Icon name={icon} color="warning" sizePt={20} />}
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-4">
+        <Typography variant="detail" className="shrink grow py-3">
+          {message}
+        </Typography>
+        {actions.map(({ label, onPress }) => (
+          <Touchable key={label} className="justify-center pr-2" onPress={onPress}>
+            <Typography variant="label" color="accent">
+              {label}
+            </Typography>
+          </Touchable>
+        ))}
+      </View>
+      {onDismiss && <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />}
+    </View>
+  );
+};

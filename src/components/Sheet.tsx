@@ -1,0 +1,126 @@
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type FlatListProps, useWindowDimensions, View } from 'react-native';
+import { Modalize, type ModalizeProps } from 'react-native-modalize';
+import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useScrollProps } from '@/hooks/useScrollProps';
+import { useServices } from '@/hooks/useServices';
+import { applyOpacity } from '@/theme/palette';
+import { usePalette } from '@/theme/usePalette';
+
+import { SheetHeader } from './SheetHeader';
+import { IsInsideSheetContext } from './Touchable';
+
+const ANIMATION_MS = 220;
+const LANDSCAPE_WIDTH_PT = 440;
+const TOP_MARGIN_PT = 12;
+
+interface SheetProps<Item> {
+  title: string;
+  subtitle?: string;
+  /** A control beside the close button. */
+  headerAction?: ReactNode;
+  /** Fixed above the scrolling content. */
+  toolbar?: ReactNode;
+  /** Fixed below the scrolling content. */
+  footer?: ReactNode;
+  /**
+   * In portrait the sheet fits `children`, up to this fraction of the window height. In landscape
+   * it stands at the side, and may use the whole height.
+   */
+  maxHeightFraction?: number;
+  /** Replaces `children` with a virtualized list. The sheet then has the full height. */
+  listProps?: FlatListProps<Item>;
+  children?: ReactNode;
+  /** Called after the closing animation. The parent then unmounts the sheet. */
+  onClosed: () => void;
+}
+
+/** The only user of Modalize. Mount it for each opening: a reused one flickers on Android. */
+export const Sheet = <Item,>({
+  title,
+  subtitle,
+  headerAction,
+  toolbar,
+  footer,
+  maxHeightFraction = 0.6,
+  listProps,
+  children,
+  onClosed,
+}: SheetProps<Item>): ReactElement => {
+  const { screenReader } = useServices();
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const scrollProps = useScrollProps();
+  const { width, height } = useWindowDimensions();
+  const animationConfig = { timing: { duration: useReducedMotion() ? 0 : ANIMATION_MS } };
+  const modalizeRef = useRef<Modalize>(null);
+  const titleRef = useRef<View>(null);
+
+  useEffect(() => modalizeRef.current?.open(), []);
+
+  const isLandscape = width > height;
+  const fullHeight = height - insets.top - TOP_MARGIN_PT;
+  const maxHeight = isLandscape ? fullHeight : Math.min(fullHeight, height * maxHeightFraction);
+  const contentProps: ModalizeProps = listProps
+    ? {
+        modalHeight: fullHeight,
+        flatListProps: { ...scrollProps, ...listProps } as ModalizeProps['flatListProps'],
+      }
+    : {
+        adjustToContentHeight: true,
+        modalTopOffset: height - maxHeight,
+        scrollViewProps: scrollProps,
+        children: <View className="gap-4 px-4 pb-4">{children}</View>,
+      };
+
+  return (
+    <Portal>
+      <IsInsideSheetContext.Provider value>
+        <View role="dialog" aria-label={title} aria-modal className="absolute inset-0">
+          <Modalize
+            ref={modalizeRef}
+            // With its tap gesture on, Modalize intercepts presses on Android.
+            tapGestureEnabled={false}
+            disableScrollIfPossible={false}
+            handlePosition="inside"
+            openAnimationConfig={animationConfig}
+            closeAnimationConfig={animationConfig}
+            overlayStyle={{ backgroundColor: applyOpacity(palette.input, 0.15) }}
+            handleStyle={{ backgroundColor: palette.outline, width: 36, height: 4 }}
+            modalStyle={[
+              {
+                backgroundColor: palette.background,
+                borderColor: palette.hairline,
+                borderTopWidth: 1,
+              },
+              isLandscape && {
+                alignSelf: 'flex-end',
+                width: LANDSCAPE_WIDTH_PT,
+                marginRight: insets.right,
+              },
+            ]}
+            HeaderComponent={
+              <View>
+                <SheetHeader
+                  title={title}
+                  subtitle={subtitle}
+                  action={headerAction}
+                  titleRef={titleRef}
+                  onClose={() => modalizeRef.current?.close()}
+                />
+                {toolbar}
+              </View>
+            }
+            FooterComponent={<View style={{ paddingBottom: insets.bottom }}>{footer}</View>}
+            onOpened={() => titleRef.current && screenReader.moveFocus(titleRef.current)}
+            onClosed={onClosed}
+            {...contentProps}
+          />
+        </View>
+      </IsInsideSheetContext.Provider>
+    </Portal>
+  );
+};
