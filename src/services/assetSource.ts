@@ -2,7 +2,7 @@ import type { Texture } from 'three';
 
 import type { TextureName } from '@/rendering/types';
 
-export type DataAssetName = 'stars' | 'constellations' | 'deepSky' | 'boundaries' | 'towns';
+export type DataAssetName = 'stars' | 'constellations' | 'deepSky' | 'boundaries' | 'art' | 'towns';
 
 export interface AssetSource {
   /** Returns the JSON text of `assets/data/<name>.jsondata`. */

@@ -30,6 +30,19 @@ export interface ArtAnchor {
   v: number;
 }
 
+/** Left, top, right and bottom edges, each from 0 to 1. */
+export type UnitBounds = [left: number, top: number, right: number, bottom: number];
+
+/** Where the art atlas holds a figure. */
+export interface ArtTile {
+  constellationId: string;
+  /** The figures are greyscale, so each color channel is a page: 0 is red, 1 green, 2 blue. */
+  channelIndex: number;
+  atlasBounds: UnitBounds;
+  /** The part of the figure's frame that the tile shows. */
+  figureBounds: UnitBounds;
+}
+
 export type StarLine = [starId: string, starId: string];
 
 /** `raHours` and `decDeg` are the center of the line stars, and `radiusDeg` encloses them. */
@@ -105,6 +118,7 @@ export interface Catalog {
   stars: Star[];
   starsById: ReadonlyMap<string, Star>;
   constellations: Constellation[];
+  artTiles: ArtTile[];
   asterisms: Asterism[];
   bodies: Body[];
   deepSkyObjects: DeepSkyObject[];
