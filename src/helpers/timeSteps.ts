@@ -29,8 +29,12 @@ export const clampTime = (utcMs: number, timeZone: string): number => {
 export const addHours = (utcMs: number, hourCount: number): number => utcMs + hourCount * HOUR_MS;
 
 /** Keeps the wall clock, so a day across a clock change is not 24 hours. */
-export const addDays = (utcMs: number, dayCount: number, timeZone: string): number =>
-  convertWallClockToUtc(convertUtcToWallClock(utcMs, timeZone) + dayCount * DAY_MS, timeZone);
+export const addDays = (utcMs: number, dayCount: number, timeZone: string): number => {
+  const wallClockMs = convertUtcToWallClock(utcMs, timeZone) + dayCount * DAY_MS;
+  const resultUtcMs = convertWallClockToUtc(wallClockMs, timeZone);
+  // A zone that crossed the date line skipped a whole day, which resolves back to `utcMs`.
+  return resultUtcMs === utcMs ? utcMs + dayCount * DAY_MS : resultUtcMs;
+};
 
 export const countDaysInMonth = (year: number, monthIndex: number): number =>
   new Date(Date.UTC(year, monthIndex + 1, 0)).getUTCDate();
