@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { openSheet } from '@/actions/sheets';
+import { Notice } from '@/components/Notice';
+import { useObserver } from '@/hooks/useObserver';
+import { useLocationStore } from '@/stores/location.store';
+
+/** Says that the sky is that of latitude 0 and longitude 0, once no fix is expected soon. */
+export const LocationNotice = (): ReactElement | null => {
+  const { t } = useTranslation('location');
+  const { source } = useObserver();
+  const isFixExpected = useLocationStore(
+    ({ access, hasFixFailed }) => access === null || (access === 'granted' && !hasFixFailed),
+  );
+  if (source !== 'fallback' || isFixExpected) return null;
+  return (
+    <Notice
+      icon="map-marker-question-outline"
+      message={t('notice.message')}
+      actions={[{ label: t('notice.choosePlace'), onPress: () => openSheet('placePicker') }]}
+    />
+  );
+};

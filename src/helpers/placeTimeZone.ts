@@ -1,0 +1,14 @@
+import lookUpTimeZone from '@photostructure/tz-lookup';
+import moment from 'moment-timezone';
+
+import type { Coordinates } from './coordinateFormat';
+
+const KNOWN_TIME_ZONES = new Set(moment.tz.names());
+
+/** Returns the IANA zone at `coordinates`. Near a border it can be the neighboring one. */
+export const findTimeZone = ({ latitudeDeg, longitudeDeg }: Coordinates): string =>
+  lookUpTimeZone(latitudeDeg, longitudeDeg);
+
+/** Returns `timeZone` if the bundled zone data has it, and else the zone at `coordinates`. */
+export const resolveTimeZone = (timeZone: string, coordinates: Coordinates): string =>
+  KNOWN_TIME_ZONES.has(timeZone) ? timeZone : findTimeZone(coordinates);
