@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { cancelAlignment, confirmAlignment } from '@/actions/alignment';
+import { resumeTracking } from '@/actions/viewMode';
+import { getObjectName } from '@/catalog/skyObjects';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Typography } from '@/components/Typography';
+import { usePhysicalPosition } from '@/hooks/useObserver';
+import { useServices } from '@/hooks/useServices';
+import type { OrientationTracker } from '@/orientation/orientationTracker';
+import type { SkyObject } from '@/types/catalog';
+
+interface AimCardProps {
+  tracker: OrientationTracker;
+  target: SkyObject;
+}
+
+/** The second step of Align: the user aims at `target` and taps once. */
+export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
+  const { t } = useTranslation(['sensors', 'common']);
+  const { clock, storage } = useServices();
+  const position = usePhysicalPosition();
+
+  const confirmAim = (): void => {
+    if (!position) return;
+    confirmAlignment(clock, tracker, target, position);
+    // A drag during the aiming step has paused tracking, which would hide the result.
+    resumeTracking(storage);
+  };
+
+  return (
+    <Card className="w-full max-w-md gap-3 self-center p-3">
+      <View role="alert" aria-live="polite">
+        <Typography variant="emphasis">
+          {t('align.onObject', { name: getObjectName(target) })}
+        </Typography>
+        <Typography variant="detail" color="muted">
+          {t(position ? 'align.aimInstruction' : 'align.unavailable.noPosition')}
+        </Typography>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button variant="secondary" label={t('common:cancel')} onPress={cancelAlignment} />
+        <Button
+          className="grow"
+          icon="crosshairs"
+          label={t('align.confirm')}
+          disabled={!position}
+          onPress={confirmAim}
+        />
+      </View>
+    </Card>
+  );
+};

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/Chip';
+import { Icon } from '@/components/Icon';
+import { Touchable } from '@/components/Touchable';
+
+export const AlignedChip = ({ onClear }: { onClear: () => void }): ReactElement => {
+  const { t } = useTranslation('sensors');
+  return (
+    <Touchable
+      aria-label={t('align.clear')}
+      className="justify-center self-center"
+      onPress={onClear}
+    >
+      <View className="flex-row items-center rounded-xl bg-raised pr-2">
+        <Chip label={t('align.aligned')} isActive />
+        <Icon name="close" sizePt={16} />
+      </View>
+    </Touchable>
+  );
+};

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getObjectName } from '@/catalog/skyObjects';
+import { ListRow } from '@/components/ListRow';
+import { getObjectIcon } from '@/components/object/getObjectIcon';
+import { formatMagnitude, getCompassPointIndex } from '@/helpers/angleFormat';
+import { useObjectTypeLabel } from '@/hooks/useObjectTypeLabel';
+import type { BrightObject } from '@/orientation/brightObjects';
+
+interface BrightObjectRowProps {
+  brightObject: BrightObject;
+  trailing?: ReactNode;
+  onPress: () => void;
+}
+
+export const BrightObjectRow = ({
+  brightObject: { object, altitudeDeg, azimuthDeg, magnitude },
+  ...rowProps
+}: BrightObjectRowProps): ReactElement => {
+  const { t } = useTranslation(['sensors', 'common']);
+  const getTypeLabel = useObjectTypeLabel();
+  const compassPoints = t('common:compassPoints', { returnObjects: true });
+  return (
+    <ListRow
+      icon={getObjectIcon(object)}
+      title={getObjectName(object)}
+      subtitle={t('objectSummary', {
+        type: getTypeLabel(object),
+        altitudeDeg: Math.round(altitudeDeg),
+        compassPoint: compassPoints[getCompassPointIndex(azimuthDeg)],
+        magnitude: formatMagnitude(magnitude),
+      })}
+      {...rowProps}
+    />
+  );
+};
