@@ -19,7 +19,8 @@ export const computeFigureToJ2000 = (
   const center = convertEquatorialToVector(constellation);
   const getPlanePoint = ({ starId }: ArtAnchor): number[] => {
     const star = starsById.get(starId);
-    if (!star) throw new Error(`Anchor starId ${starId} of ${constellation.id} is not in the catalog`);
+    if (!star)
+      throw new Error(`Anchor starId ${starId} of ${constellation.id} is not in the catalog`);
     return projectToTangentPlane(convertEquatorialToVector(star), center).toArray();
   };
   const { artAnchors } = constellation;
