@@ -1,9 +1,13 @@
 import type { AstroTime, RotationMatrix } from 'astronomy-engine';
-import { Body, MakeTime, Observer } from 'astronomy-engine';
+import { Body, MakeTime, Observer, SetDeltaTFunction } from 'astronomy-engine';
 import { Matrix3 } from 'three';
 
 import type { BodyId } from '@/types/catalog';
 import type { GeoPosition } from '@/types/place';
+
+import { computeDeltaTS } from './deltaT';
+
+SetDeltaTFunction(computeDeltaTS);
 
 export const ENGINE_BODIES: Record<BodyId, Body> = {
   sun: Body.Sun,

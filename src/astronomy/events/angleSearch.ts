@@ -1,0 +1,16 @@
+import { MathUtils } from 'three';
+
+import type { TimeFunction, TimeInterval } from '../timeSearch';
+import { findRoot } from '../timeSearch';
+
+/** Returns when an angle passes `targetDeg`. It must change by less than 90° in `interval`. */
+export const findAngleCrossing = (
+  getAngleDeg: TimeFunction,
+  targetDeg: number,
+  interval: TimeInterval,
+): number | null => {
+  const getOffsetDeg: TimeFunction = (utcMs) =>
+    MathUtils.euclideanModulo(getAngleDeg(utcMs) - targetDeg + 180, 360) - 180;
+  // The offset also changes sign opposite the target, where it wraps around.
+  return Math.abs(getOffsetDeg(interval.startUtcMs)) < 90 ? findRoot(getOffsetDeg, interval) : null;
+};
