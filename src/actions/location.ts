@@ -1,15 +1,18 @@
 import * as v from 'valibot';
 
 import { ElevationSchema, LatitudeSchema, LongitudeSchema } from '@/helpers/placeRules';
+import { MINUTE_MS, SECOND_MS } from '@/helpers/timeUnits';
+import { i18n } from '@/locales/i18n';
 import type { LocationAccess, LocationAccuracy, LocationSource } from '@/services/locationSource';
 import { useLocationStore } from '@/stores/location.store';
 import { selectActivePlace, usePlacesStore } from '@/stores/places.store';
 import type { GeoPosition } from '@/types/place';
 
 import { closeSheet, openSheet } from './sheets';
+import { showToast } from './toast';
 
-export const FIX_TIMEOUT_MS = 10_000;
-export const REFRESH_INTERVAL_MS = 10 * 60_000;
+const FIX_TIMEOUT_MS = 10 * SECOND_MS;
+const REFRESH_INTERVAL_MS = 10 * MINUTE_MS;
 
 const FixSchema = v.object({
   latitudeDeg: LatitudeSchema,
@@ -104,3 +107,11 @@ export const acceptLocationExplanation = async (location: LocationSource): Promi
   closeSheet('locationPermission');
   if (!(await requestLocationAccess(location))) openSheet('placePicker');
 };
+
+export const openLocationSettings = (
+  location: LocationSource,
+  access: LocationAccess,
+): Promise<void> =>
+  location
+    .openSystemSettings(access)
+    .catch(() => showToast({ message: i18n.t('location:access.openFailed') }));

@@ -17,6 +17,7 @@ import { showToast } from './toast';
 /** Why a change was not stored. Each value is a key of `places:errors`. */
 export type SaveFailure = 'duplicateName' | 'limitReached' | 'storageFailed';
 
+type PlacesChange = (places: Place[]) => Place[] | SaveFailure;
 type PlaceDraft = PlaceInput & Pick<Place, 'id'>;
 
 const readPlaces = async (storage: KeyValueStorage): Promise<void> => {
@@ -28,7 +29,7 @@ const readPlaces = async (storage: KeyValueStorage): Promise<void> => {
 /** Stores the list that `change` returns, and only then shows it. Resolves null on success. */
 const commitChange = (
   storage: KeyValueStorage,
-  change: (places: Place[]) => Place[] | SaveFailure,
+  change: PlacesChange,
 ): Promise<SaveFailure | null> =>
   enqueueTask(storage, async () => {
     if (!usePlacesStore.getState().isLoaded) await readPlaces(storage);
@@ -39,8 +40,11 @@ const commitChange = (
     return null;
   }).catch(() => 'storageFailed');
 
-const reportFailure = (failure: SaveFailure | null): void => {
+/** Shows a failure as a toast. Resolves true on success. */
+const commitOrReport = async (storage: KeyValueStorage, change: PlacesChange): Promise<boolean> => {
+  const failure = await commitChange(storage, change);
   if (failure) showToast({ message: i18n.t(`places:errors.${failure}`) });
+  return failure === null;
 };
 
 const createPlace = (draft: PlaceDraft, nowMs: number): Place => {
@@ -90,16 +94,19 @@ export const savePlace = (
  */
 export const activatePlace = async (storage: KeyValueStorage, id: string | null): Promise<void> => {
   usePlacesStore.setState(({ places }) => ({ places: markActive(places, id) }));
-  reportFailure(await commitChange(storage, (places) => markActive(places, id)));
+  await commitOrReport(storage, (places) => markActive(places, id));
 };
 
-/** Activates the saved place at the coordinates of `town`, or saves `town` as the active place. */
+/**
+ * Activates the saved place at the coordinates of `town`, or saves `town` as the active place.
+ * Resolves true on success.
+ */
 export const activateTown = (
   storage: KeyValueStorage,
   town: PlaceDraft,
   nowMs: number,
-): Promise<SaveFailure | null> =>
-  commitChange(storage, (places) => {
+): Promise<boolean> =>
+  commitOrReport(storage, (places) => {
     const savedTown = places.find(
       ({ latitudeDeg, longitudeDeg }) =>
         latitudeDeg === town.latitudeDeg && longitudeDeg === town.longitudeDeg,
@@ -108,23 +115,17 @@ export const activateTown = (
     return appendPlace(places, { ...createPlace(town, nowMs), isActive: true });
   });
 
-const restorePlace = (storage: KeyValueStorage, place: Place): Promise<void> =>
-  commitChange(storage, (places) =>
+const restorePlace = (storage: KeyValueStorage, place: Place): Promise<boolean> =>
+  commitOrReport(storage, (places) =>
     places.some(({ id }) => id === place.id) ? places : appendPlace(places, place),
-  ).then(reportFailure);
-
-/** Deletes `place` and offers Undo. Resolves null on success. */
-export const deletePlace = async (
-  storage: KeyValueStorage,
-  place: Place,
-): Promise<SaveFailure | null> => {
-  const failure = await commitChange(storage, (places) =>
-    places.filter(({ id }) => id !== place.id),
   );
-  if (failure) return failure;
-  showToast({
-    message: i18n.t('places:deleted', { name: place.name }),
-    action: { label: i18n.t('places:undo'), onPress: () => restorePlace(storage, place) },
-  });
-  return null;
+
+/** Deletes `place` and offers Undo. */
+export const deletePlace = async (storage: KeyValueStorage, place: Place): Promise<void> => {
+  if (await commitOrReport(storage, (places) => places.filter(({ id }) => id !== place.id))) {
+    showToast({
+      message: i18n.t('places:deleted', { name: place.name }),
+      action: { label: i18n.t('places:undo'), onPress: () => restorePlace(storage, place) },
+    });
+  }
 };

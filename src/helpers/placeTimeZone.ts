@@ -12,3 +12,6 @@ export const findTimeZone = ({ latitudeDeg, longitudeDeg }: Coordinates): string
 /** Returns `timeZone` if the bundled zone data has it, and else the zone at `coordinates`. */
 export const resolveTimeZone = (timeZone: string, coordinates: Coordinates): string =>
   KNOWN_TIME_ZONES.has(timeZone) ? timeZone : findTimeZone(coordinates);
+
+/** Returns text such as "America/Los Angeles". */
+export const formatTimeZone = (timeZone: string): string => timeZone.replaceAll('_', ' ');

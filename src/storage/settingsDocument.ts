@@ -17,6 +17,9 @@ import {
   type StoredDocument,
 } from './storedDocument';
 
+export const LABEL_DENSITIES = ['bright', 'all'] as const;
+export const SMOOTHING_LEVELS = ['low', 'med', 'high'] as const;
+
 const FavoriteSchema = v.custom<SkyObjectKey>(
   (input) => typeof input === 'string' && /^\w+:./.test(input),
 );
@@ -50,9 +53,9 @@ const restoreSettings = (json: unknown, recoverValue: RecoverValue): Settings =>
     extraLayers: restoreSwitches(stored.extraLayers, DEFAULT_SETTINGS.extraLayers, recoverValue),
     nightMode: restoreField('nightMode', v.boolean()),
     nightStrength: restoreField('nightStrength', createRangeSchema(NIGHT_STRENGTH_RANGE)),
-    labelDensity: restoreField('labelDensity', v.picklist(['bright', 'all'])),
+    labelDensity: restoreField('labelDensity', v.picklist(LABEL_DENSITIES)),
     magLimit: restoreField('magLimit', createRangeSchema(MAG_LIMIT_RANGE)),
-    smoothing: restoreField('smoothing', v.picklist(['low', 'med', 'high'])),
+    smoothing: restoreField('smoothing', v.picklist(SMOOTHING_LEVELS)),
     viewMode: restoreField('viewMode', v.picklist(['sensor', 'manual'])),
     fovDeg: restoreField('fovDeg', createRangeSchema(FOV_RANGE_DEG)),
     favorites: [...new Set(favorites)],

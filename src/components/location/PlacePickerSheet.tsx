@@ -1,10 +1,66 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { type FlatListProps, View } from 'react-native';
 
+import { activatePlace } from '@/actions/places';
 import { closeSheet } from '@/actions/sheets';
+import { AddPlaceButtons } from '@/components/places/AddPlaceButtons';
+import { PlaceRow } from '@/components/places/PlaceRow';
 import { Sheet } from '@/components/Sheet';
+import { Typography } from '@/components/Typography';
+import { useServices } from '@/hooks/useServices';
+import { useSortedPlaces } from '@/hooks/useSortedPlaces';
+import type { Place } from '@/types/place';
+
+import { CurrentLocationCard } from './CurrentLocationCard';
+
+/** With more places, the sheet takes the full height and virtualizes its rows. */
+const MAX_FITTED_PLACE_COUNT = 5;
 
 export const PlacePickerSheet = (): ReactElement => {
-  const { t } = useTranslation('location');
-  return <Sheet title={t('picker.title')} onClosed={() => closeSheet('placePicker')} />;
+  const { t } = useTranslation(['location', 'places']);
+  const { storage } = useServices();
+  const places = useSortedPlaces();
+
+  const pickPlace = useCallback(
+    (id: string | null) => {
+      void activatePlace(storage, id);
+      closeSheet('placePicker');
+    },
+    [storage],
+  );
+
+  const currentLocation = <CurrentLocationCard onActivate={() => pickPlace(null)} />;
+  const listProps: FlatListProps<Place> = {
+    data: places,
+    renderItem: ({ item }) => <PlaceRow place={item} onActivate={pickPlace} />,
+    ListHeaderComponent: currentLocation,
+    contentContainerStyle: { gap: 8, paddingHorizontal: 16, paddingBottom: 8 },
+  };
+
+  return (
+    <Sheet
+      title={t('picker.title')}
+      maxHeightFraction={0.85}
+      listProps={places.length > MAX_FITTED_PLACE_COUNT ? listProps : undefined}
+      footer={
+        <View className="border-t border-hairline px-4 py-3">
+          <AddPlaceButtons />
+        </View>
+      }
+      onClosed={() => closeSheet('placePicker')}
+    >
+      <View className="gap-2">
+        {currentLocation}
+        {places.map((place) => (
+          <PlaceRow key={place.id} place={place} onActivate={pickPlace} />
+        ))}
+        {places.length === 0 && (
+          <Typography variant="detail" color="muted" className="pt-2 text-center">
+            {t('places:empty')}
+          </Typography>
+        )}
+      </View>
+    </Sheet>
+  );
 };

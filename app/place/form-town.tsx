@@ -1,0 +1,1 @@
+export { PlaceFormTownScreen as default } from '@/screens/PlaceFormTownScreen';

@@ -1,0 +1,1 @@
+export { TownSearchScreen as default } from '@/screens/TownSearchScreen';

@@ -1,0 +1,12 @@
+/** Writes `assets/data/towns.jsondata` from the GeoNames table of `scripts/sources`. */
+import { writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { buildTownCatalog } from './buildTownCatalog';
+import { readSourceTowns } from './readSourceTowns';
+
+const OUTPUT_PATH = path.join(__dirname, '..', '..', 'assets', 'data', 'towns.jsondata');
+
+const text = `${JSON.stringify(buildTownCatalog(readSourceTowns()))}\n`;
+writeFileSync(OUTPUT_PATH, text);
+console.log(`towns.jsondata: ${Buffer.byteLength(text)} bytes`);

@@ -1,0 +1,33 @@
+import moment from 'moment-timezone';
+
+import { foldPlaceName } from '@/helpers/placeSearchText';
+
+import { searchTowns, type TownCatalog } from './towns';
+
+export interface TimeZoneEntry {
+  timeZone: string;
+  searchText: string;
+}
+
+/** Returns UTC and the zones of every country, without the legacy aliases. */
+export const listTimeZones = (): TimeZoneEntry[] => {
+  const countryZones = moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
+  return ['UTC', ...new Set(countryZones.sort())].map((timeZone) => ({
+    timeZone,
+    searchText: foldPlaceName(timeZone),
+  }));
+};
+
+/** Returns the zones whose name contains `query`, and then the zones of the towns that it finds. */
+export const searchTimeZones = (
+  entries: TimeZoneEntry[],
+  townCatalog: TownCatalog | null,
+  query: string,
+): string[] => {
+  const foldedQuery = foldPlaceName(query);
+  const matches = [
+    ...entries.filter(({ searchText }) => searchText.includes(foldedQuery)),
+    ...(townCatalog ? searchTowns(townCatalog, query).map(({ place }) => place) : []),
+  ];
+  return [...new Set(matches.map(({ timeZone }) => timeZone))];
+};

@@ -1,0 +1,73 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listTimeZones, searchTimeZones } from '@/catalog/timeZoneSearch';
+import { fillPlaceForm } from '@/components/places/fillPlaceForm';
+import { ListMessage } from '@/components/places/ListMessage';
+import { SearchList } from '@/components/places/SearchList';
+import { RadioRow } from '@/components/RadioRow';
+import { Screen } from '@/components/Screen';
+import { previewTimeZone } from '@/helpers/placeForm';
+import { formatTimeZone } from '@/helpers/placeTimeZone';
+import { createTimeFormat } from '@/helpers/timeFormat';
+import { useCloseScreen } from '@/hooks/useCloseScreen';
+import { usePlaceForm } from '@/hooks/usePlaceForm';
+import { useServices } from '@/hooks/useServices';
+import { useTownCatalog } from '@/hooks/useTownCatalog';
+
+/** Chooses the time zone of the place form. */
+export const TimeZoneScreen = (): ReactElement => {
+  const { t } = useTranslation('places');
+  const { clock } = useServices();
+  const form = usePlaceForm();
+  const { closeScreen } = useCloseScreen();
+  const { catalog } = useTownCatalog();
+  const [entries] = useState(listTimeZones);
+  const [query, setQuery] = useState('');
+  const results = useMemo(
+    () => searchTimeZones(entries, catalog, query),
+    [entries, catalog, query],
+  );
+  const formTimeZone = previewTimeZone(form.getValues());
+  const isAutomatic = formTimeZone !== form.getValues('timeZoneOverride')?.timeZone;
+
+  const pickTimeZone = (timeZone: string | null): void => {
+    const timeZoneOverride = timeZone === null ? null : { timeZone, replacedTimeZone: null };
+    fillPlaceForm(form, { timeZoneOverride });
+    closeScreen();
+  };
+
+  const formatOffset = (timeZone: string): string =>
+    createTimeFormat(timeZone, clock.getPreferences()).formatUtcOffset(clock.getNowMs());
+
+  const automaticRow = (
+    <RadioRow
+      title={t('timeZones.automatic')}
+      subtitle={t('timeZones.automaticHint')}
+      isChecked={isAutomatic}
+      onPress={() => pickTimeZone(null)}
+    />
+  );
+
+  return (
+    <Screen title={t('form.timeZone')} hasBackButton>
+      <SearchList
+        label={t('timeZones.searchLabel')}
+        query={query}
+        onChangeQuery={setQuery}
+        data={results}
+        keyExtractor={(timeZone) => timeZone}
+        renderItem={({ item: timeZone }) => (
+          <RadioRow
+            title={formatTimeZone(timeZone)}
+            subtitle={formatOffset(timeZone)}
+            isChecked={!isAutomatic && timeZone === formTimeZone}
+            onPress={() => pickTimeZone(timeZone)}
+          />
+        )}
+        ListHeaderComponent={query === '' ? automaticRow : null}
+        ListEmptyComponent={<ListMessage icon="web-clock" message={t('timeZones.noResults')} />}
+      />
+    </Screen>
+  );
+};
