@@ -1,6 +1,8 @@
 import { MathUtils, Vector3 } from 'three';
 
-import { J2000_UTC_MS, MS_PER_DAY } from './constants';
+import { DAY_MS } from '@/helpers/timeUnits';
+
+import { J2000_UTC_MS } from './constants';
 
 const { DEG2RAD } = MathUtils;
 
@@ -17,7 +19,7 @@ const OBLIQUITY_RAD = 23.4393 * DEG2RAD;
  * to an astrometric unit vector gives the apparent direction.
  */
 export const computeAberration = (utcMs: number): Vector3 => {
-  const elapsedDays = (utcMs - J2000_UTC_MS) / MS_PER_DAY;
+  const elapsedDays = (utcMs - J2000_UTC_MS) / DAY_MS;
   const anomalyRad = (MEAN_ANOMALY_AT_J2000_DEG + MEAN_MOTION_DEG_PER_DAY * elapsedDays) * DEG2RAD;
   const longitudeRad = PERIGEE_LONGITUDE_RAD + anomalyRad + 2 * ECCENTRICITY * Math.sin(anomalyRad);
   const eclipticX = Math.sin(longitudeRad) + ECCENTRICITY * Math.sin(PERIGEE_LONGITUDE_RAD);

@@ -32,7 +32,10 @@ const listViewingPeriods = (
 ): (TimeInterval | null)[] => {
   const { civil, nautical, astronomical } = night.duskToDawn;
   if (night.kind === 'polarDay') return [];
-  if (object.kind === 'deepSky') return [...night.moonlessIntervals, astronomical, nautical];
+  if (object.kind === 'deepSky') {
+    const isDiffuse = object.type !== 'openCluster' && object.type !== 'starGroup';
+    return [...(isDiffuse ? night.moonlessIntervals : []), astronomical, nautical];
+  }
   if (magnitude <= SUNSET_MAGNITUDE_LIMIT) return [civil ?? night.span];
   if (magnitude <= CIVIL_DUSK_MAGNITUDE_LIMIT) return [nautical, civil];
   return [astronomical, nautical];

@@ -1,7 +1,7 @@
 import { getBody } from '@/catalog/bodies';
+import { DAY_MS, HOUR_MS } from '@/helpers/timeUnits';
 import type { GeoPosition } from '@/types/place';
 
-import { MS_PER_DAY, MS_PER_HOUR } from './constants';
 import type { TimeInterval } from './timeSearch';
 import {
   createIntervalAround,
@@ -46,8 +46,8 @@ type NightBounds = Pick<Night, 'kind' | 'span' | 'sunsetUtcMs' | 'sunriseUtcMs'>
   noonToNoon: TimeInterval;
 };
 
-const WINDOW_MARGIN_MS = MS_PER_HOUR;
-const POLAR_DAY_SPAN_RADIUS_MS = 6 * MS_PER_HOUR;
+const WINDOW_MARGIN_MS = HOUR_MS;
+const POLAR_DAY_SPAN_RADIUS_MS = 6 * HOUR_MS;
 
 const getDurationMs = ({ startUtcMs, endUtcMs }: TimeInterval): number => endUtcMs - startUtcMs;
 
@@ -59,13 +59,13 @@ const findDownIntervals = (track: Track, interval: TimeInterval): TimeInterval[]
   findPositiveIntervals((utcMs) => -track.getHorizonClearanceDeg(utcMs), interval);
 
 const findNoon = (sunTrack: Track, meanNoonUtcMs: number): number =>
-  sunTrack.findTransits(createIntervalAround(meanNoonUtcMs, MS_PER_HOUR))[0] ?? meanNoonUtcMs;
+  sunTrack.findTransits(createIntervalAround(meanNoonUtcMs, HOUR_MS))[0] ?? meanNoonUtcMs;
 
 const findBoundsAfter = (sunTrack: Track, meanNoonUtcMs: number): NightBounds => {
   // Consecutive polar nights must not share an instant, so each ends 1 ms before noon.
   const noonToNoon = {
     startUtcMs: findNoon(sunTrack, meanNoonUtcMs),
-    endUtcMs: findNoon(sunTrack, meanNoonUtcMs + MS_PER_DAY) - 1,
+    endUtcMs: findNoon(sunTrack, meanNoonUtcMs + DAY_MS) - 1,
   };
   const sunDown = selectLongest(findDownIntervals(sunTrack, noonToNoon));
   if (!sunDown) {
@@ -82,13 +82,11 @@ const findBoundsAfter = (sunTrack: Track, meanNoonUtcMs: number): NightBounds =>
 /** Returns the bounds of the first night that has not ended at `utcMs`. */
 const findCurrentBounds = (sunTrack: Track, utcMs: number, longitudeDeg: number): NightBounds => {
   // True noon is up to 17 minutes from mean noon, so the search starts at least an hour back.
-  const noonOffsetMs = (0.5 - longitudeDeg / 360) * MS_PER_DAY;
-  const dayIndex = Math.floor((utcMs - MS_PER_HOUR - noonOffsetMs) / MS_PER_DAY);
-  const meanNoonUtcMs = dayIndex * MS_PER_DAY + noonOffsetMs;
+  const noonOffsetMs = (0.5 - longitudeDeg / 360) * DAY_MS;
+  const dayIndex = Math.floor((utcMs - HOUR_MS - noonOffsetMs) / DAY_MS);
+  const meanNoonUtcMs = dayIndex * DAY_MS + noonOffsetMs;
   const bounds = findBoundsAfter(sunTrack, meanNoonUtcMs);
-  return utcMs <= bounds.span.endUtcMs
-    ? bounds
-    : findBoundsAfter(sunTrack, meanNoonUtcMs + MS_PER_DAY);
+  return utcMs <= bounds.span.endUtcMs ? bounds : findBoundsAfter(sunTrack, meanNoonUtcMs + DAY_MS);
 };
 
 /** Returns the night in progress at `utcMs`, or the coming one if the Sun has risen. */

@@ -5,7 +5,7 @@ import type { GeoPosition } from '@/types/place';
 
 import { computeAberration } from './aberration';
 import { computeBodyState } from './bodyState';
-import { J2000_UTC_MS, MS_PER_JULIAN_YEAR } from './constants';
+import { J2000_UTC_MS, JULIAN_YEAR_MS } from './constants';
 import type { HorizontalCoordinates } from './frames';
 import {
   computeJ2000ToEquatorOfDate,
@@ -51,7 +51,7 @@ export const computeFixedDirection = (
 
   // The local east is (-y, x, 0) / cosDec and the local north is (-zx, -zy, cosDec²) / cosDec.
   const cosDecSquared = x * x + y * y;
-  const elapsedYears = (utcMs - J2000_UTC_MS) / MS_PER_JULIAN_YEAR;
+  const elapsedYears = (utcMs - J2000_UTC_MS) / JULIAN_YEAR_MS;
   const scale = (elapsedYears * RAD_PER_MAS) / Math.sqrt(cosDecSquared);
   const east = object.properMotionRaMasPerYear * scale;
   const north = object.properMotionDecMasPerYear * scale;

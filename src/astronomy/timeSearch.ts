@@ -1,6 +1,7 @@
 import { Search } from 'astronomy-engine';
 
-import { MS_PER_HOUR, MS_PER_MINUTE } from './constants';
+import { HOUR_MS, MINUTE_MS } from '@/helpers/timeUnits';
+
 import { createEngineTime } from './engine';
 
 export interface TimeInterval {
@@ -12,6 +13,12 @@ export type TimeFunction = (utcMs: number) => number;
 
 const ROOT_TOLERANCE_S = 0.2;
 const MAX_ITERATION_COUNT = 100;
+
+const ALTITUDE_STEP_MS = 2 * HOUR_MS;
+/** In one step, from the Earth's rotation and the Moon's own motion. */
+const MAX_ALTITUDE_CHANGE_DEG = 32;
+/** Between any time and a culmination near the horizon, one step away. */
+const MAX_CULMINATION_CHANGE_DEG = 9;
 
 export const createIntervalAround = (utcMs: number, radiusMs: number): TimeInterval => ({
   startUtcMs: utcMs - radiusMs,
@@ -80,7 +87,7 @@ export const findRoot = (evaluate: TimeFunction, interval: TimeInterval): number
 const createSlopeFunction =
   (evaluate: TimeFunction): TimeFunction =>
   (utcMs) =>
-    evaluate(utcMs + MS_PER_MINUTE) - evaluate(utcMs - MS_PER_MINUTE);
+    evaluate(utcMs + MINUTE_MS) - evaluate(utcMs - MINUTE_MS);
 
 /** Returns the time of the local minimum, if any. `interval` may hold one extremum at most. */
 export const findMinimum = (evaluate: TimeFunction, interval: TimeInterval): number | null => {
@@ -88,20 +95,31 @@ export const findMinimum = (evaluate: TimeFunction, interval: TimeInterval): num
   return evaluateSlope(interval.startUtcMs) < 0 ? findRoot(evaluateSlope, interval) : null;
 };
 
-/**
- * Returns the parts of `interval` where `evaluate`, a function with a daily cycle, is positive.
- * Each hour is split at its extremum, so that a part that lasts only minutes is found too.
- */
+/** Returns the roots of an altitude in `step`: two if it only grazes zero. */
+const findAltitudeRoots = (getAltitudeDeg: TimeFunction, step: TimeInterval): number[] => {
+  const startDeg = getAltitudeDeg(step.startUtcMs);
+  if (Math.abs(startDeg) > MAX_ALTITUDE_CHANGE_DEG) return [];
+
+  const rootUtcMs = findRoot(getAltitudeDeg, step);
+  if (rootUtcMs !== null) return [rootUtcMs];
+  if (Math.abs(startDeg) > MAX_CULMINATION_CHANGE_DEG) return [];
+
+  const extremumUtcMs = findRoot(createSlopeFunction(getAltitudeDeg), step);
+  if (extremumUtcMs === null) return [];
+  return splitInterval(step, [extremumUtcMs]).flatMap(
+    (part) => findRoot(getAltitudeDeg, part) ?? [],
+  );
+};
+
+/** Returns the parts of `interval` in which an altitude, measured from any level, is positive. */
 export const findPositiveIntervals = (
-  evaluate: TimeFunction,
+  getAltitudeDeg: TimeFunction,
   interval: TimeInterval,
 ): TimeInterval[] => {
-  const evaluateSlope = createSlopeFunction(evaluate);
-  const roots = listGridIntervals(interval, MS_PER_HOUR)
-    .flatMap((hour) => {
-      const extremumUtcMs = findRoot(evaluateSlope, hour);
-      return extremumUtcMs === null ? hour : splitInterval(hour, [extremumUtcMs]);
-    })
-    .flatMap((monotonicPart) => findRoot(evaluate, monotonicPart) ?? []);
-  return splitInterval(interval, roots).filter((part) => evaluate(getMidpointUtcMs(part)) > 0);
+  const roots = listGridIntervals(interval, ALTITUDE_STEP_MS).flatMap((step) =>
+    findAltitudeRoots(getAltitudeDeg, step),
+  );
+  return splitInterval(interval, roots).filter(
+    (part) => getAltitudeDeg(getMidpointUtcMs(part)) > 0,
+  );
 };

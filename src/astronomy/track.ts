@@ -1,11 +1,12 @@
 import { GeoVector, ObserverVector } from 'astronomy-engine';
 import { Vector3 } from 'three';
 
+import { HOUR_MS } from '@/helpers/timeUnits';
 import type { SkyObject } from '@/types/catalog';
 import type { GeoPosition } from '@/types/place';
 
 import { computeAngularRadiusDeg } from './bodyState';
-import { J2000_UTC_MS, MS_PER_HOUR } from './constants';
+import { J2000_UTC_MS } from './constants';
 import { createEngineObserver, createEngineTime, ENGINE_BODIES } from './engine';
 import type { HorizontalCoordinates } from './frames';
 import {
@@ -37,7 +38,7 @@ const SIDEREAL_DAY_MS = 86_164_090.5;
 /** The value that almanacs use for rise and set. */
 const HORIZON_REFRACTION_DEG = 34 / 60;
 /** Linear interpolation over this span moves the Moon by less than 10″. */
-const NODE_SPACING_MS = 4 * MS_PER_HOUR;
+const NODE_SPACING_MS = 4 * HOUR_MS;
 
 const computeEarthRotationRad = (utcMs: number): number => (2 * Math.PI * utcMs) / SIDEREAL_DAY_MS;
 

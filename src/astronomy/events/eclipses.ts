@@ -1,9 +1,9 @@
 import { MathUtils } from 'three';
 
 import { getBody } from '@/catalog/bodies';
+import { HOUR_MS } from '@/helpers/timeUnits';
 import type { GeoPosition } from '@/types/place';
 
-import { MS_PER_HOUR } from '../constants';
 import type { TimeFunction, TimeInterval } from '../timeSearch';
 import { createIntervalAround, findMinimum, findPositiveIntervals, findRoot } from '../timeSearch';
 import { createTrack } from '../track';
@@ -16,7 +16,7 @@ import type { EclipseEvent, EclipseStage, MoonQuarterEvent } from './types';
 type DepthFunction = (geometry: EclipseGeometry) => number;
 
 /** The peak is within this time of the new or full Moon, and every contact of the peak. */
-const SEARCH_RADIUS_MS = 4 * MS_PER_HOUR;
+const SEARCH_RADIUS_MS = 4 * HOUR_MS;
 /** No eclipse happens anywhere if the Moon passes farther from the line of the Sun and Earth. */
 const MAX_MISALIGNMENT_DEG = 1.7;
 

@@ -1,7 +1,8 @@
+import { DAY_MS } from '@/helpers/timeUnits';
 import type { Catalog } from '@/types/catalog';
 import type { GeoPosition } from '@/types/place';
 
-import { MS_PER_DAY, MS_PER_JULIAN_YEAR } from '../constants';
+import { JULIAN_YEAR_MS } from '../constants';
 import type { TimeInterval } from '../timeSearch';
 import { isWithinInterval, listGridIntervals } from '../timeSearch';
 import { findMoonQuarters, findSeasons } from './calendarEvents';
@@ -12,7 +13,7 @@ import { findConjunctions, findGreatestElongations, findOppositions } from './pl
 import type { SkyEvent } from './types';
 
 /** Short enough that no searched quantity has two roots or two extrema in one step. */
-const STEP_MS = 4 * MS_PER_DAY;
+const STEP_MS = 4 * DAY_MS;
 
 /** Yields the result of one short search at a time. */
 function* runSearches(
@@ -46,7 +47,7 @@ export function* generateEvents(
   catalog: Catalog,
   startUtcMs: number,
   position: GeoPosition,
-  durationMs = MS_PER_JULIAN_YEAR,
+  durationMs = JULIAN_YEAR_MS,
 ): Generator<SkyEvent[], void> {
   const period = { startUtcMs, endUtcMs: startUtcMs + durationMs };
   const isInPeriod = (event: SkyEvent): boolean =>
@@ -55,8 +56,8 @@ export function* generateEvents(
 
   // An eclipse in the period can belong to a new or full Moon just outside it.
   const searchPeriod = {
-    startUtcMs: period.startUtcMs - MS_PER_DAY,
-    endUtcMs: period.endUtcMs + MS_PER_DAY,
+    startUtcMs: period.startUtcMs - DAY_MS,
+    endUtcMs: period.endUtcMs + DAY_MS,
   };
   let events: SkyEvent[] = [];
   for (const foundEvents of runSearches(catalog, searchPeriod, position)) {
