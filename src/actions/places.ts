@@ -10,6 +10,7 @@ import { PLACES_DOCUMENT } from '@/storage/placesDocument';
 import { loadDocument, writeDocument } from '@/storage/storedDocument';
 import { enqueueTask } from '@/storage/taskQueue';
 import { usePlacesStore } from '@/stores/places.store';
+import { type Toast, useToastStore } from '@/stores/toast.store';
 import type { Place } from '@/types/place';
 
 import { showToast } from './toast';
@@ -115,17 +116,31 @@ export const activateTown = (
     return appendPlace(places, { ...createPlace(town, nowMs), isActive: true });
   });
 
-const restorePlace = (storage: KeyValueStorage, place: Place): Promise<boolean> =>
-  commitOrReport(storage, (places) =>
-    places.some(({ id }) => id === place.id) ? places : appendPlace(places, place),
-  );
-
-/** Deletes `place` and offers Undo. */
-export const deletePlace = async (storage: KeyValueStorage, place: Place): Promise<void> => {
-  if (await commitOrReport(storage, (places) => places.filter(({ id }) => id !== place.id))) {
-    showToast({
-      message: i18n.t('places:deleted', { name: place.name }),
-      action: { label: i18n.t('places:undo'), onPress: () => restorePlace(storage, place) },
-    });
+const restorePlaces = async (storage: KeyValueStorage, deletedPlaces: Place[]): Promise<void> => {
+  for (const place of deletedPlaces) {
+    await commitOrReport(storage, (places) =>
+      places.some(({ id }) => id === place.id) ? places : appendPlace(places, place),
+    );
   }
+};
+
+/** The places that the Undo of each toast restores. */
+const deletedPlacesByToast = new WeakMap<Toast, Place[]>();
+
+/** Deletes `place`. Its Undo also restores the places of the toast that it replaces. */
+export const deletePlace = async (storage: KeyValueStorage, place: Place): Promise<void> => {
+  const isDeleted = await commitOrReport(storage, (places) =>
+    places.filter(({ id }) => id !== place.id),
+  );
+  if (!isDeleted) return;
+
+  const { toast: visibleToast } = useToastStore.getState();
+  const earlierPlaces = (visibleToast && deletedPlacesByToast.get(visibleToast)) ?? [];
+  const deletedPlaces = [...new Set([...earlierPlaces, place])];
+  const toast = {
+    message: i18n.t('places:deleted', { name: place.name, count: deletedPlaces.length }),
+    action: { label: i18n.t('places:undo'), onPress: () => restorePlaces(storage, deletedPlaces) },
+  };
+  deletedPlacesByToast.set(toast, deletedPlaces);
+  showToast(toast);
 };

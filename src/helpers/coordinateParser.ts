@@ -27,8 +27,8 @@ const ANGLE_PATTERNS = [
   /^(\d+)(?: ?[°:] ?| )(\d+)(?: ?[':] ?| )(\d+(?:[.,]\d+)?) ?"?$/,
 ];
 
-/** Punctuation, a space, or the empty position beside a hemisphere letter. */
-const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |(?<=[NSEW])|(?=[NSEW])/g;
+/** Punctuation, a space, or the empty position after a latitude's hemisphere letter. */
+const PAIR_SEPARATOR_PATTERN = / ?[,;/] ?| |(?<=[NS])/g;
 
 const normalizeCoordinateText = (text: string): string =>
   normalizeNumericText(text)

@@ -8,7 +8,7 @@ const METERS_PER_FOOT = 0.3048;
 const ELEVATION_PATTERN = /^([+-]?) ?(\d+(?:[.,]\d*)?) ?(?:M|METERS?|METRES?|(FT|FEET|'))?$/;
 const THOUSANDS_PATTERN = /^([+-]? ?[1-9]\d?)[, '](\d{3})(?!\d)/;
 /** "1.250" is 1,250 in half of the world, and 1.25 in the other half. */
-const AMBIGUOUS_PATTERN = /^[1-9]\.\d{3}(?!\d)/;
+const AMBIGUOUS_PATTERN = /^[1-9]\d?\.\d{3}(?!\d)/;
 
 /** Returns meters, or the cause of the refusal. An empty text is sea level. Checks no range. */
 export const parseElevation = (text: string): number | ElevationError => {

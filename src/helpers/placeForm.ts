@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import type { GeoPosition } from '@/types/place';
+
 import type { Coordinates } from './coordinateFormat';
 import { parseCoordinate } from './coordinateParser';
 import { parseElevation } from './elevationParser';

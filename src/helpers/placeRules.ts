@@ -2,6 +2,7 @@ import * as v from 'valibot';
 
 import type { Place } from '@/types/place';
 
+import { MAX_ENTRY_LENGTH } from './numericText';
 import { createRangeSchema } from './rangeSchema';
 
 /** The fields of a place that the user edits. */
@@ -22,6 +23,7 @@ const cleanName = (name: string): string => name.replace(BLANK_RUN, ' ').trim().
 
 export const NameSchema = v.pipe(
   v.string(),
+  v.maxLength(MAX_ENTRY_LENGTH, 'textTooLong'),
   v.transform(cleanName),
   v.nonEmpty('nameEmpty'),
   v.check((name) => [...name].length <= MAX_NAME_LENGTH, 'nameTooLong'),
