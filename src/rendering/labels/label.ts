@@ -1,0 +1,75 @@
+import { Vector2, Vector3 } from 'three';
+
+import { computeFixedDirection } from '@/astronomy/objectPosition';
+import type { SkyObject } from '@/types/catalog';
+
+import {
+  computeDrawnDirection,
+  computeDrawnRadiusPt,
+  computeMarkerRadiusPt,
+  hasMarker,
+} from '../objectAppearance';
+import { type AnchorFrame, convertToHorizontal, projectHorizontal, type SkyView } from '../skyView';
+import type { LabelStyle } from './labelStyles';
+import { type ShapedText, shapeText } from './textShaping';
+
+const CAPITALS_SPACING_EM = 0.12;
+const TEXT_SPACING_EM = 0.015;
+
+export interface Label {
+  text: string;
+  style: LabelStyle;
+  /** What a tap on the label selects. */
+  object: SkyObject | null;
+  frame: AnchorFrame;
+  /** Unit vector in `frame`. */
+  anchor: Vector3;
+  /** Filled in when the label is first shown. */
+  shapedText: ShapedText | null;
+  /** This and the next two are set by `locateLabel`. */
+  screenPosition: Vector2;
+  /** Radius of what is drawn at the anchor. */
+  clearancePt: number;
+  isBelowHorizon: boolean;
+}
+
+export const createLabel = (
+  text: string,
+  style: LabelStyle,
+  frame: AnchorFrame,
+  anchor: Vector3,
+  object: SkyObject | null = null,
+): Label => ({
+  text,
+  style,
+  object,
+  frame,
+  anchor,
+  shapedText: null,
+  screenPosition: new Vector2(),
+  clearancePt: 0,
+  isBelowHorizon: false,
+});
+
+export const getShapedText = (label: Label): ShapedText =>
+  (label.shapedText ??= label.style.isSpacedCapitals
+    ? shapeText(label.text.toUpperCase(), CAPITALS_SPACING_EM)
+    : shapeText(label.text, TEXT_SPACING_EM));
+
+const direction = new Vector3();
+
+/** Updates the members of `label` that depend on `view`. */
+export const locateLabel = (label: Label, view: SkyView): void => {
+  const { object, anchor } = label;
+  if (object?.kind === 'body') computeDrawnDirection(object, view, anchor);
+  if (object?.kind === 'star') computeFixedDirection(object, view.utcMs, anchor);
+
+  convertToHorizontal(direction.copy(anchor), label.frame, view.camera);
+  projectHorizontal(direction, view.camera, label.screenPosition);
+  label.isBelowHorizon = direction.z < 0;
+  if (object && hasMarker(object)) {
+    const radiusPt = computeDrawnRadiusPt(object, direction, view);
+    label.clearancePt =
+      object === view.state.selectedObject ? computeMarkerRadiusPt(radiusPt) : radiusPt;
+  }
+};

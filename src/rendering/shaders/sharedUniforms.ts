@@ -1,0 +1,58 @@
+import { type IUniform, Matrix3, Vector2 } from 'three';
+
+import type { SkyView } from '../skyView';
+import { computeColorTransform } from './nightModeChunk';
+
+/** In night mode a daytime sky would otherwise be a screen full of bright red. */
+const NIGHT_MODE_SKY_BRIGHTNESS = 0.5;
+
+const UNIFORM_NAMES = [
+  'j2000ToHorizontal',
+  'equatorOfDateToHorizontal',
+  'horizontalToView',
+  'halfViewportPt',
+  'projectionScalePt',
+  'pixelRatio',
+  'colorTransform',
+  'zenithColor',
+  'horizonColor',
+  'upperGlowColor',
+  'lowerGlowColor',
+  'glowStrength',
+  'skyBrightness',
+  'groundOpacity',
+  'atmosphereOpacity',
+  'sunDirection',
+  'zoomGainMag',
+] as const;
+
+/** Every material refers to these same objects, so a frame sets each value once. */
+export type SharedUniforms = Record<(typeof UNIFORM_NAMES)[number], IUniform>;
+
+export const createSharedUniforms = (): SharedUniforms => ({
+  ...(Object.fromEntries(UNIFORM_NAMES.map((name) => [name, { value: null }])) as SharedUniforms),
+  halfViewportPt: { value: new Vector2() },
+  colorTransform: { value: new Matrix3() },
+});
+
+export const updateSharedUniforms = (uniforms: SharedUniforms, view: SkyView): void => {
+  const { camera, lighting, opacities, state } = view;
+  uniforms.j2000ToHorizontal.value = camera.j2000ToHorizontal;
+  uniforms.equatorOfDateToHorizontal.value = camera.equatorOfDateToHorizontal;
+  uniforms.horizontalToView.value = camera.horizontalToView;
+  uniforms.halfViewportPt.value.set(camera.viewport.widthPt / 2, camera.viewport.heightPt / 2);
+  uniforms.projectionScalePt.value = camera.projectionScalePt;
+  uniforms.pixelRatio.value = camera.viewport.pixelRatio;
+  computeColorTransform(state, uniforms.colorTransform.value);
+  uniforms.zenithColor.value = lighting.zenith;
+  uniforms.horizonColor.value = lighting.horizon;
+  uniforms.upperGlowColor.value = lighting.upperGlow;
+  uniforms.lowerGlowColor.value = lighting.lowerGlow;
+  uniforms.glowStrength.value = lighting.glowStrength;
+  uniforms.skyBrightness.value =
+    opacities.atmosphere * (state.nightMode ? NIGHT_MODE_SKY_BRIGHTNESS : 1);
+  uniforms.groundOpacity.value = opacities.horizon;
+  uniforms.atmosphereOpacity.value = opacities.atmosphere;
+  uniforms.sunDirection.value = view.sun.direction;
+  uniforms.zoomGainMag.value = view.zoomGainMag;
+};
