@@ -1,7 +1,17 @@
-import { clampTime } from '@/helpers/timeSteps';
+import {
+  addDays,
+  addHours,
+  clampTime,
+  type DateTimeFields,
+  replaceDateTimeFields,
+} from '@/helpers/timeSteps';
 import type { Clock } from '@/services/clock';
 import { useTimeStore } from '@/stores/time.store';
-import { PLAYBACK_RATES } from '@/types/time';
+import type { SkyObject } from '@/types/catalog';
+import { PLAYBACK_RATES, type PlaybackDirection, type PlaybackSpeed } from '@/types/time';
+
+import { slewToObject } from './selection';
+import { closeSheet } from './sheets';
 
 /** Returns the time that the sky is drawn for. It writes no store, so each frame can call it. */
 export const getSkyUtcMs = (clock: Clock): number => {
@@ -13,9 +23,51 @@ export const getSkyUtcMs = (clock: Clock): number => {
   return clampTime(Date.parse(utc) + elapsedMs * rate, playback.timeZone);
 };
 
+const getSkyUtc = (clock: Clock): string => new Date(getSkyUtcMs(clock)).toISOString();
+
 export const returnToLiveTime = (): void => useTimeStore.setState({ live: true, playback: null });
+
+/** Stops time at `utcMs`, limited to the supported years in `timeZone`. */
+export const setManualTime = (utcMs: number, timeZone: string): void => {
+  const utc = new Date(clampTime(utcMs, timeZone)).toISOString();
+  useTimeStore.setState({ live: false, utc, playback: null });
+};
+
+export const stepHours = (clock: Clock, hourCount: number, timeZone: string): void =>
+  setManualTime(addHours(getSkyUtcMs(clock), hourCount), timeZone);
+
+export const stepDays = (clock: Clock, dayCount: number, timeZone: string): void =>
+  setManualTime(addDays(getSkyUtcMs(clock), dayCount, timeZone), timeZone);
+
+export const changeDateTime = (
+  clock: Clock,
+  changes: Partial<DateTimeFields>,
+  timeZone: string,
+): void => setManualTime(replaceDateTimeFields(getSkyUtcMs(clock), changes, timeZone), timeZone);
+
+/** Stops time at `utcMs` and turns the view to `object`, with no sheet over it. */
+export const showObjectAtTime = (object: SkyObject, utcMs: number, timeZone: string): void => {
+  setManualTime(utcMs, timeZone);
+  closeSheet('object');
+  slewToObject(object);
+};
+
+export const startPlayback = (clock: Clock, direction: PlaybackDirection, timeZone: string): void =>
+  useTimeStore.setState({
+    live: false,
+    utc: getSkyUtc(clock),
+    playback: { startedAtMs: clock.getNowMs(), direction, timeZone },
+  });
 
 export const pausePlayback = (clock: Clock): void => {
   if (!useTimeStore.getState().playback) return;
-  useTimeStore.setState({ utc: new Date(getSkyUtcMs(clock)).toISOString(), playback: null });
+  useTimeStore.setState({ utc: getSkyUtc(clock), playback: null });
 };
+
+/** A running playback continues from its present time. */
+export const setPlaybackSpeed = (clock: Clock, playbackSpeed: PlaybackSpeed): void =>
+  useTimeStore.setState(({ playback }) => ({
+    playbackSpeed,
+    utc: getSkyUtc(clock),
+    playback: playback && { ...playback, startedAtMs: clock.getNowMs() },
+  }));

@@ -1,9 +1,8 @@
+import { MathUtils } from 'three';
+
 const MINUS_SIGN = '−';
 const COMPASS_POINT_COUNT = 8;
 const SECONDS_PER_DAY = 86_400;
-
-/** Returns `value` modulo `period`, from 0 up to but excluding `period`. */
-const wrapValue = (value: number, period: number): number => ((value % period) + period) % period;
 
 const padTwoDigits = (value: number): string => String(value).padStart(2, '0');
 
@@ -23,12 +22,12 @@ export const formatAltitude = (altitudeDeg: number): string => `${formatTenths(a
 
 /** Returns 0.0° to 359.9°. */
 export const formatAzimuth = (azimuthDeg: number): string =>
-  `${formatTenths(wrapValue(Math.round(azimuthDeg * 10), 3600) / 10)}°`;
+  `${formatTenths(MathUtils.euclideanModulo(Math.round(azimuthDeg * 10), 3600) / 10)}°`;
 
 export const formatMagnitude = (magnitude: number): string => formatTenths(magnitude);
 
 export const formatRightAscension = (raHours: number): string => {
-  const totalSeconds = wrapValue(Math.round(raHours * 3600), SECONDS_PER_DAY);
+  const totalSeconds = MathUtils.euclideanModulo(Math.round(raHours * 3600), SECONDS_PER_DAY);
   const [hours, minutes, seconds] = splitSexagesimal(totalSeconds);
   return `${hours}h ${minutes}m ${seconds}s`;
 };
@@ -39,6 +38,20 @@ export const formatDeclination = (decDeg: number): string => {
   return `${decDeg < 0 && totalArcsec > 0 ? MINUS_SIGN : '+'}${degrees}° ${arcmin}′ ${arcsec}″`;
 };
 
+/** Rounds `value` to `digitCount` significant digits. */
+export const roundToDigits = (value: number, digitCount: number): number =>
+  Number(value.toPrecision(digitCount));
+
+/** Returns two significant digits, in degrees, arcminutes or arcseconds. */
+export const formatAngularSize = (sizeArcmin: number): string => {
+  if (sizeArcmin >= 60) return `${roundToDigits(sizeArcmin / 60, 2)}°`;
+  if (sizeArcmin >= 1) return `${roundToDigits(sizeArcmin, 2)}′`;
+  return `${roundToDigits(sizeArcmin * 60, 2)}″`;
+};
+
 /** Returns the nearest of eight compass points: 0 is north, 1 north-east and 7 north-west. */
 export const getCompassPointIndex = (azimuthDeg: number): number =>
-  wrapValue(Math.round((azimuthDeg / 360) * COMPASS_POINT_COUNT), COMPASS_POINT_COUNT);
+  MathUtils.euclideanModulo(
+    Math.round((azimuthDeg / 360) * COMPASS_POINT_COUNT),
+    COMPASS_POINT_COUNT,
+  );

@@ -17,6 +17,8 @@ export interface DateTimeFields {
   minute: number;
 }
 
+export type DateTimeField = keyof DateTimeFields;
+
 /** Limits `utcMs` to `YEAR_RANGE` in `timeZone`. */
 export const clampTime = (utcMs: number, timeZone: string): number => {
   const wallClockMs = convertUtcToWallClock(utcMs, timeZone);
