@@ -1,11 +1,11 @@
-import { requireNativeModule } from 'expo';
+import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
 
 import { expoLocationSource } from './expoLocationSource';
 
 // The responses follow expo-location's LocationUtils.swift and LocationResults.kt, and
 // expo-modules-core's EXPermissionsService.m and PermissionsService.kt.
-const nativeModule = requireNativeModule('ExpoLocation');
+jest.mock('expo-location');
 
 const createNativeLocation = (coords) => ({
   coords: { latitude: 40.42, longitude: -3.7, altitude: 657, altitudeAccuracy: 10, ...coords },
@@ -22,16 +22,16 @@ describe('getAccess', () => {
   ])(
     'resolves %s for %j with services enabled: %s',
     async (expectedAccess, permission, isEnabled) => {
-      nativeModule.getForegroundPermissionsAsync.mockResolvedValue(permission);
-      nativeModule.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
+      Location.getForegroundPermissionsAsync.mockResolvedValue(permission);
+      Location.hasServicesEnabledAsync.mockResolvedValue(isEnabled);
       expect(await expoLocationSource.getAccess()).toBe(expectedAccess);
     },
   );
 });
 
 it('accepts an approximate location from the system prompt', async () => {
-  nativeModule.hasServicesEnabledAsync.mockResolvedValue(true);
-  nativeModule.requestForegroundPermissionsAsync.mockResolvedValue({
+  Location.hasServicesEnabledAsync.mockResolvedValue(true);
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({
     status: 'granted',
     [Platform.OS]: { accuracy: Platform.select({ ios: 'reduced', android: 'coarse' }) },
   });
@@ -39,7 +39,7 @@ it('accepts an approximate location from the system prompt', async () => {
 });
 
 it('converts a fix', async () => {
-  nativeModule.getCurrentPositionAsync.mockResolvedValue(createNativeLocation());
+  Location.getCurrentPositionAsync.mockResolvedValue(createNativeLocation());
   expect(await expoLocationSource.getCurrentPosition('balanced')).toEqual({
     latitudeDeg: 40.42,
     longitudeDeg: -3.7,
@@ -51,9 +51,9 @@ it.each([
   ['balanced', 3],
   ['high', 4],
 ])('requests %s accuracy as %d, without the settings dialog', async (accuracy, nativeAccuracy) => {
-  nativeModule.getCurrentPositionAsync.mockResolvedValue(createNativeLocation());
+  Location.getCurrentPositionAsync.mockResolvedValue(createNativeLocation());
   await expoLocationSource.getCurrentPosition(accuracy);
-  expect(nativeModule.getCurrentPositionAsync).toHaveBeenLastCalledWith({
+  expect(Location.getCurrentPositionAsync).toHaveBeenLastCalledWith({
     accuracy: nativeAccuracy,
     mayShowUserSettingsDialog: false,
   });
@@ -61,12 +61,12 @@ it.each([
 
 it('uses sea level for an altitude with a negative accuracy', async () => {
   const location = createNativeLocation({ altitudeAccuracy: -1 });
-  nativeModule.getLastKnownPositionAsync.mockResolvedValue(location);
+  Location.getLastKnownPositionAsync.mockResolvedValue(location);
   expect(await expoLocationSource.getLastKnownPosition()).toMatchObject({ elevationM: 0 });
 });
 
 it('resolves null without a last known position', async () => {
-  nativeModule.getLastKnownPositionAsync.mockResolvedValue(null);
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
   expect(await expoLocationSource.getLastKnownPosition()).toBeNull();
 });
 
