@@ -25,6 +25,9 @@ const B1875_TO_J2000 = J2000_TO_B1875.clone().transpose();
 /** A great circle over this much right ascension stays within 0.6′ of a parallel. */
 const MAX_STEP_HOURS = 0.2;
 
+/** Source points that are no corners and lie up to 0.45° off the Cepheus–Ursa Minor boundary. */
+const STRAY_POINTS = ['0.9483,88.6092', '24.7077,88.3564', '57.6647,88.0063'];
+
 const rotateCoordinates = (
   coordinates: EquatorialCoordinates,
   rotation: Matrix3,
@@ -49,9 +52,9 @@ const subdivideEdge = (
 
 /** The edges follow the meridians and parallels of B1875, so they are subdivided in that frame. */
 const subdividePolyline = (points: GeoJsonPoint[]): BoundaryVertex[] => {
-  const corners = points.map((point) =>
-    rotateCoordinates(convertPointToEquatorial(point), J2000_TO_B1875),
-  );
+  const corners = points
+    .filter((point) => !STRAY_POINTS.includes(point.join()))
+    .map((point) => rotateCoordinates(convertPointToEquatorial(point), J2000_TO_B1875));
   return corners
     .slice(0, 1)
     .concat(listSegments(corners).flatMap(([start, end]) => subdivideEdge(start, end)))

@@ -35,6 +35,8 @@ export const CORRECTIONS: Record<string, Partial<DeepSkyObject>> = {
   NGC253: { name: 'Sculptor Galaxy', magnitude: 7.1 },
   NGC869: { name: 'h Persei' },
   NGC884: { name: 'Chi Persei Cluster' },
+  NGC1980: { type: 'openCluster' },
+  NGC1981: { type: 'openCluster' },
   NGC2070: { name: 'Tarantula Nebula' },
   NGC2239: { type: 'openCluster' },
   NGC2264: { type: 'openCluster' },
@@ -48,6 +50,4 @@ export const CORRECTIONS: Record<string, Partial<DeepSkyObject>> = {
   NGC6960: { name: 'Western Veil Nebula' },
   NGC6992: { name: 'Eastern Veil Nebula' },
   NGC7662: { name: 'Blue Snowball' },
-  NGC1980: { type: 'openCluster' },
-  NGC1981: { type: 'openCluster' },
 };

@@ -53,13 +53,9 @@ export const computeBodyState = (
   const time = createEngineTime(utcMs);
   const vector = computeBodyVector(bodyId, utcMs, position);
   const distanceAu = vector.length();
-  const direction = vector.divideScalar(distanceAu);
-
-  const { mag: magnitude, hc: heliocentricVector } = Illumination(ENGINE_BODIES[bodyId], time);
-  const sunDirection = new Vector3()
-    .copy(bodyId === 'sun' ? direction : heliocentricVector)
-    .negate()
-    .normalize();
+  const direction = vector.clone().normalize();
+  const lightSource = bodyId === 'sun' ? new Vector3() : computeBodyVector('sun', utcMs, position);
+  const sunDirection = lightSource.sub(vector).normalize();
 
   // The IAU measures the spin from the ascending node of the body's equator on the J2000 equator.
   const { north, spin: spinDeg } = RotationAxis(ENGINE_BODIES[bodyId], time);
@@ -69,7 +65,7 @@ export const computeBodyState = (
   return {
     direction,
     distanceAu,
-    magnitude,
+    magnitude: Illumination(ENGINE_BODIES[bodyId], time).mag,
     angularDiameterDeg: 2 * computeAngularRadiusDeg(bodyId, distanceAu),
     illuminatedFraction: (1 - direction.dot(sunDirection)) / 2,
     sunDirection,

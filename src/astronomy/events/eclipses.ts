@@ -74,14 +74,17 @@ const getVisibility = (
   return isAlwaysUp ? 'whole' : 'part';
 };
 
-/** Returns the eclipse at a new or full Moon, as seen from `position`, or null without one. */
-export const findEclipse = (
+/**
+ * Yields the eclipse at `moonQuarter`, if there is one, as seen from `position`. Each empty result
+ * before it ends one part of the search, so that the caller can pause.
+ */
+export function* searchEclipse(
   ephemeris: GeocentricEphemeris,
   moonQuarter: MoonQuarterEvent,
   position: GeoPosition,
-): EclipseEvent | null => {
+): Generator<EclipseEvent[], void> {
   const elongationDeg = ephemeris.getSeparationDeg('sun', 'moon', moonQuarter.utcMs);
-  if (Math.min(elongationDeg, 180 - elongationDeg) > MAX_MISALIGNMENT_DEG) return null;
+  if (Math.min(elongationDeg, 180 - elongationDeg) > MAX_MISALIGNMENT_DEG) return;
 
   const isSolar = moonQuarter.quarter === 'new';
   const getGeometry = (utcMs: number): EclipseGeometry =>
@@ -90,24 +93,26 @@ export const findEclipse = (
     (utcMs) => getGeometry(utcMs).separationDeg ** 2,
     createIntervalAround(moonQuarter.utcMs, SEARCH_RADIUS_MS),
   );
-  if (peakUtcMs === null) return null;
+  if (peakUtcMs === null) return;
+  yield [];
 
   const findPhase = (getDepthDeg: DepthFunction): TimeInterval | null =>
     findContacts((utcMs) => getDepthDeg(getGeometry(utcMs)), peakUtcMs);
   const span = findPhase(getOuterDepthDeg);
-  if (!span) return null;
+  if (!span) return;
+  yield [];
 
   const object = getBody(isSolar ? 'sun' : 'moon');
   const track = createTrack(object, position);
   const upIntervals = findPositiveIntervals(track.getHorizonClearanceDeg, span);
-  if (isSolar && upIntervals.length === 0) return null;
+  if (isSolar && upIntervals.length === 0) return;
 
   const getStage = (utcMs: number): EclipseStage => ({
     utcMs,
     ...classifyStage(getGeometry(utcMs), isSolar),
   });
   const partialPhase = isSolar ? span : findPhase(getPartialDepthDeg);
-  return {
+  const eclipse: EclipseEvent = {
     kind: isSolar ? 'solarEclipse' : 'lunarEclipse',
     object,
     ...getStage(findNearestTime(upIntervals, peakUtcMs) ?? peakUtcMs),
@@ -117,4 +122,5 @@ export const findEclipse = (
     partialPhase,
     centralPhase: findPhase(getCentralDepthDeg),
   };
-};
+  yield [eclipse];
+}

@@ -6,7 +6,7 @@ import { JULIAN_YEAR_MS } from '../constants';
 import type { TimeInterval } from '../timeSearch';
 import { isWithinInterval, listGridIntervals } from '../timeSearch';
 import { findMoonQuarters, findSeasons } from './calendarEvents';
-import { findEclipse } from './eclipses';
+import { searchEclipse } from './eclipses';
 import { createGeocentricEphemeris } from './geocentricEphemeris';
 import { findMeteorShowers } from './meteorShowers';
 import { findConjunctions, findGreatestElongations, findOppositions } from './planetEvents';
@@ -34,7 +34,7 @@ function* runSearches(
       ...findGreatestElongations(ephemeris, interval),
     ];
     yield findConjunctions(ephemeris, interval);
-    yield moonQuarters.flatMap((quarter) => findEclipse(ephemeris, quarter, position) ?? []);
+    for (const quarter of moonQuarters) yield* searchEclipse(ephemeris, quarter, position);
   }
 }
 
