@@ -31,6 +31,7 @@ const PARAMETERS: Record<string, unknown> = {
   MAX_FRAGMENT_UNIFORM_VECTORS: 224,
   MAX_VARYING_VECTORS: 15,
   MAX_SAMPLES: 4,
+  MAX_UNIFORM_BUFFER_BINDINGS: 24,
   // Twice the guarantee: the figure atlas needs it.
   MAX_TEXTURE_SIZE: 4096,
   SCISSOR_BOX: new Int32Array(4),
