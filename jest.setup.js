@@ -7,3 +7,10 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+// expo-router's testing library installs this mock, which lacks useReducedMotion.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
+jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));

@@ -14,6 +14,7 @@ module.exports = {
   theme: {
     colors: { transparent: 'transparent', ...tokenColors },
     extend: {
+      fontSize: { tiny: ['11px', '14px'] },
       fontFamily: {
         regular: ['Inter_400Regular'],
         label: ['Inter_500Medium'],

@@ -1,3 +1,4 @@
+import { useSheetStore } from '@/stores/sheet.store';
 import { useViewStore } from '@/stores/view.store';
 import type { SkyObject } from '@/types/catalog';
 
@@ -18,4 +19,10 @@ export const clearSlewTarget = (): void => useViewStore.setState({ slewTarget: n
 export const clearSelection = (): void => {
   closeSheet('object');
   useViewStore.setState({ selectedObject: null });
+};
+
+/** Closes any sheet and drops the selection. */
+export const resetView = (): void => {
+  useSheetStore.setState(useSheetStore.getInitialState());
+  useViewStore.setState(useViewStore.getInitialState());
 };

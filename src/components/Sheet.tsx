@@ -15,6 +15,7 @@ import { IsInsideSheetContext } from './Touchable';
 
 const ANIMATION_MS = 220;
 const LANDSCAPE_WIDTH_PT = 440;
+const LANDSCAPE_LIST_WIDTH_PT = 620;
 const TOP_MARGIN_PT = 12;
 
 interface SheetProps<Item> {
@@ -38,8 +39,7 @@ interface SheetProps<Item> {
   onClosed: () => void;
 }
 
-/** The only user of Modalize. Mount it for each opening: a reused one flickers on Android. */
-export const Sheet = <Item,>({
+const SheetPanel = <Item,>({
   title,
   subtitle,
   headerAction,
@@ -77,50 +77,55 @@ export const Sheet = <Item,>({
       };
 
   return (
-    <Portal>
-      <IsInsideSheetContext.Provider value>
-        <View role="dialog" aria-label={title} aria-modal className="absolute inset-0">
-          <Modalize
-            ref={modalizeRef}
-            // With its tap gesture on, Modalize intercepts presses on Android.
-            tapGestureEnabled={false}
-            disableScrollIfPossible={false}
-            handlePosition="inside"
-            openAnimationConfig={animationConfig}
-            closeAnimationConfig={animationConfig}
-            overlayStyle={{ backgroundColor: applyOpacity(palette.input, 0.15) }}
-            handleStyle={{ backgroundColor: palette.outline, width: 36, height: 4 }}
-            modalStyle={[
-              {
-                backgroundColor: palette.background,
-                borderColor: palette.hairline,
-                borderTopWidth: 1,
-              },
-              isLandscape && {
-                alignSelf: 'flex-end',
-                width: LANDSCAPE_WIDTH_PT,
-                marginRight: insets.right,
-              },
-            ]}
-            HeaderComponent={
-              <View>
-                <SheetHeader
-                  title={title}
-                  subtitle={subtitle}
-                  action={headerAction}
-                  titleRef={titleRef}
-                  onClose={() => modalizeRef.current?.close()}
-                />
-                {toolbar}
-              </View>
-            }
-            FooterComponent={<View style={{ paddingBottom: insets.bottom }}>{footer}</View>}
-            onOpened={() => titleRef.current && screenReader.moveFocus(titleRef.current)}
-            onClosed={onClosed}
-            {...contentProps}
-          />
-        </View>
-      </IsInsideSheetContext.Provider>
-    </Portal>
+    <IsInsideSheetContext.Provider value>
+      <View role="dialog" aria-label={title} aria-modal className="absolute inset-0">
+        <Modalize
+          ref={modalizeRef}
+          // With its tap gesture on, Modalize intercepts presses on Android.
+          tapGestureEnabled={false}
+          disableScrollIfPossible={false}
+          handlePosition="inside"
+          openAnimationConfig={animationConfig}
+          closeAnimationConfig={animationConfig}
+          overlayStyle={{ backgroundColor: applyOpacity(palette.input, 0.15) }}
+          handleStyle={{ backgroundColor: palette.outline, width: 36, height: 4 }}
+          modalStyle={[
+            {
+              backgroundColor: palette.background,
+              borderColor: palette.hairline,
+              borderTopWidth: 1,
+            },
+            isLandscape && {
+              alignSelf: 'flex-end',
+              width: Math.min(width, listProps ? LANDSCAPE_LIST_WIDTH_PT : LANDSCAPE_WIDTH_PT),
+              marginRight: insets.right,
+            },
+          ]}
+          HeaderComponent={
+            <View>
+              <SheetHeader
+                title={title}
+                subtitle={subtitle}
+                action={headerAction}
+                titleRef={titleRef}
+                onClose={() => modalizeRef.current?.close()}
+              />
+              {toolbar}
+            </View>
+          }
+          FooterComponent={<View style={{ paddingBottom: insets.bottom }}>{footer}</View>}
+          onOpened={() => titleRef.current && screenReader.moveFocus(titleRef.current)}
+          onClosed={onClosed}
+          {...contentProps}
+        />
+      </View>
+    </IsInsideSheetContext.Provider>
   );
 };
+
+/** The only user of Modalize. Mount it for each opening: a reused one flickers on Android. */
+export const Sheet = <Item,>(props: SheetProps<Item>): ReactElement => (
+  <Portal>
+    <SheetPanel {...props} />
+  </Portal>
+);

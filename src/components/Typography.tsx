@@ -9,6 +9,7 @@ const VARIANT_CLASSES = {
   label: 'font-label text-sm',
   detail: 'font-regular text-sm',
   caption: 'font-label text-xs',
+  tiny: 'font-label text-tiny',
 };
 
 const COLOR_CLASSES = {

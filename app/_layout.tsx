@@ -1,0 +1,2 @@
+export { RootLayout as default } from '@/components/navigation/RootLayout';
+export { ErrorScreen as ErrorBoundary } from '@/screens/ErrorScreen';

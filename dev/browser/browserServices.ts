@@ -1,0 +1,25 @@
+import { Asset } from 'expo-asset';
+import { LinearFilter, TextureLoader } from 'three';
+
+import { DATA_MODULES, TEXTURE_MODULES } from '@/services/adapters/assetModules';
+import type { Services } from '@/services/services';
+
+/** Replacements for the adapters that work only on a phone. */
+export const browserServices: Pick<Services, 'assets' | 'screenReader' | 'wakeLock'> = {
+  assets: {
+    readText: async (name) => (await fetch(Asset.fromModule(DATA_MODULES[name]).uri)).text(),
+    loadTexture: async (name) => {
+      const texture = await new TextureLoader().loadAsync(
+        Asset.fromModule(TEXTURE_MODULES[name]).uri,
+      );
+      return Object.assign(texture, {
+        flipY: false,
+        generateMipmaps: false,
+        minFilter: LinearFilter,
+      });
+    },
+  },
+  screenReader: { moveFocus: (view) => view.focus() },
+  // The preview lets the computer's display sleep.
+  wakeLock: { acquireLock: () => () => undefined },
+};

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { Camera } from '@/camera/camera';
+import { getViewCoordinates } from '@/camera/levelView';
+import { Typography } from '@/components/Typography';
+import { formatAltitude, formatAzimuth, getCompassPointIndex } from '@/helpers/angleFormat';
+import { useIsSkyVisible } from '@/hooks/useIsSkyVisible';
+import { useSampledValue } from '@/hooks/useSampledValue';
+
+interface ReadoutProps {
+  camera: Camera;
+}
+
+/** The only component that renders while the view turns, so it is one text. */
+const ReadoutValues = ({
+  camera,
+  compassPoints,
+}: ReadoutProps & { compassPoints: string[] }): ReactElement => {
+  const values = useSampledValue(() => {
+    const { altitudeDeg, azimuthDeg } = getViewCoordinates(camera.viewToHorizontal);
+    const compassPoint = compassPoints[getCompassPointIndex(azimuthDeg)];
+    return `${formatAltitude(altitudeDeg)}\n${formatAzimuth(azimuthDeg)} ${compassPoint}`;
+  }, useIsSkyVisible());
+
+  return (
+    <Typography
+      variant="caption"
+      className="min-w-[68px]"
+      style={{ fontVariant: ['tabular-nums'] }}
+    >
+      {values}
+    </Typography>
+  );
+};
+
+export const Readout = ({ camera }: ReadoutProps): ReactElement => {
+  const { t } = useTranslation(['sky', 'common']);
+  return (
+    <View
+      role="group"
+      aria-label={t('readout.label')}
+      className="pointer-events-none flex-row gap-2 rounded-xl border border-hairline bg-surface/80 px-3 py-1.5"
+    >
+      <Typography variant="caption" color="muted" aria-label={t('readout.spokenNames')}>
+        {t('readout.names')}
+      </Typography>
+      <ReadoutValues
+        camera={camera}
+        compassPoints={t('common:compassPoints', { returnObjects: true })}
+      />
+    </View>
+  );
+};

@@ -1,0 +1,7 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { ScreenReader } from '../screenReader';
+
+export const nativeScreenReader: ScreenReader = {
+  moveFocus: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};
