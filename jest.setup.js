@@ -14,3 +14,6 @@ jest.mock('react-native-reanimated/mock', () => ({
 }));
 jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+
+// React Native defines `self` on a phone, and three reads it.
+global.self = global;

@@ -5,7 +5,7 @@ import { CHROMIUM_LAUNCH_OPTIONS } from './dev/chromium';
 const PORT = 4173;
 
 /** Set E2E_BASE_URL to test a running `npm run dev` instead of the export in dist/web. */
-const { E2E_BASE_URL } = process.env;
+const E2E_BASE_URL = process.env.E2E_BASE_URL;
 
 export default defineConfig({
   testDir: 'e2e',
