@@ -1,7 +1,7 @@
 import { Box2, MathUtils, Vector2, Vector3 } from 'three';
 
 import { convertEquatorialToVector } from '@/astronomy/frames';
-import { computeFigureCenter, projectToTangentPlane } from '@/catalog/figureFrame';
+import { projectToTangentPlane } from '@/catalog/figureFrame';
 import type { ArtAnchor, Catalog, Constellation } from '@/types/catalog';
 
 import { FRAME_SIZE_PX } from './figureSource';
@@ -28,7 +28,7 @@ export const chooseAnchors = (
   constellation: Constellation,
   { rotationDeg, spanPx, centerPx }: Framing,
 ): ArtAnchor[] => {
-  const center = computeFigureCenter(constellation, catalog.starsById);
+  const center = convertEquatorialToVector(constellation);
   const west = center
     .clone()
     .cross(new Vector3(0, 0, 1))

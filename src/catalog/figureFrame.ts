@@ -7,26 +7,6 @@ import type { ArtAnchor, Catalog, Constellation } from '@/types/catalog';
 export const projectToTangentPlane = (direction: Vector3, center: Vector3): Vector3 =>
   direction.clone().divideScalar(direction.dot(center));
 
-const CENTER_ITERATION_COUNT = 100;
-
-/** Approximates the center of the smallest circle around the line stars. */
-export const computeFigureCenter = (
-  constellation: Constellation,
-  starsById: Catalog['starsById'],
-): Vector3 => {
-  const directions = [...new Set(constellation.lines.flat())].map((starId) =>
-    convertEquatorialToVector(starsById.get(starId) ?? constellation),
-  );
-  const center = directions.reduce((sum, direction) => sum.clone().add(direction)).normalize();
-  for (let iteration = 1; iteration <= CENTER_ITERATION_COUNT; iteration += 1) {
-    const farthest = directions.reduce((first, second) =>
-      second.dot(center) < first.dot(center) ? second : first,
-    );
-    center.lerp(farthest, 1 / (iteration + 1)).normalize();
-  }
-  return center;
-};
-
 /**
  * Returns the matrix from a figure's (u, v, 1) to a J2000 direction that is not normalized.
  * A figure is drawn in the gnomonic projection about its constellation's center, so its three
@@ -36,7 +16,7 @@ export const computeFigureToJ2000 = (
   constellation: Constellation,
   starsById: Catalog['starsById'],
 ): Matrix3 => {
-  const center = computeFigureCenter(constellation, starsById);
+  const center = convertEquatorialToVector(constellation);
   const getPlanePoint = ({ starId }: ArtAnchor): number[] => {
     const star = starsById.get(starId);
     if (!star)
