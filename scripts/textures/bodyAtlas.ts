@@ -20,8 +20,8 @@ const openSourceMaps = (sourceDirectory: string): Record<BodyAtlasRow, Sharp> =>
     sharp(getSolarSystemScopePath(sourceDirectory, fileName));
   return {
     moon: openStellariumMap('moon_4k.jpg').modulate({ saturation: 0.5 }),
-    mercury: openStellariumMap('mercury.png').linear([1.3, 1.24, 1.16], [0, 0, 0]),
-    venus: openStellariumMap('venus.png').modulate({ saturation: 0.35, brightness: 1.15 }),
+    mercury: openStellariumMap('mercury.png').linear([0.9, 0.86, 0.82], [70, 70, 70]),
+    venus: openStellariumMap('venus.png').modulate({ saturation: 0.5 }).linear(0.45, 150),
     mars: openScopeMap('marsmap2k.jpg').modulate({ saturation: 0.75, brightness: 1.2, hue: 10 }),
     jupiter: openScopeMap('jupitermap.jpg').linear([1.3, 1.22, 1.12], [-24, -24, -24]),
     uranus: openScopeMap('uranusmap.jpg').modulate({ saturation: 0.7, brightness: 0.9 }),

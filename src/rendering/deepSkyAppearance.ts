@@ -8,8 +8,9 @@ export const MIN_SYMBOL_RADIUS_PT = 4.5;
 
 /** Stands in for the magnitude of the few large objects that have none. */
 const DEFAULT_MAGNITUDE = 4.5;
-/** Objects with neither a name nor a Messier number rank this much fainter. */
-const OBSCURITY_PENALTY_MAG = 2;
+/** Objects outside Messier's list rank this much fainter, unless they are named and large. */
+const OBSCURITY_PENALTY_MAG = 3;
+const LARGE_AXIS_ARCMIN = 25;
 /** Objects up to this magnitude show in the default view, and all show in the narrowest. */
 const WIDE_VIEW = { fovDeg: 60, magnitude: 4.1 };
 const NARROW_VIEW = { fovDeg: 24, magnitude: 10 };
@@ -20,7 +21,9 @@ export const getDeepSkyMagnitude = (object: DeepSkyObject): number =>
 
 /** Returns the widest field of view in which `object` is drawn. */
 export const computeMaxFovDeg = (object: DeepSkyObject): number => {
-  const isWellKnown = object.name !== null || /^M\d/.test(object.id);
+  const isWellKnown =
+    /^M\d/.test(object.id) ||
+    (object.name !== null && (object.majorAxisArcmin ?? 0) >= LARGE_AXIS_ARCMIN);
   const magnitude = getDeepSkyMagnitude(object) + (isWellKnown ? 0 : OBSCURITY_PENALTY_MAG);
   const weight = MathUtils.inverseLerp(WIDE_VIEW.magnitude, NARROW_VIEW.magnitude, magnitude);
   return WIDE_VIEW.fovDeg * (NARROW_VIEW.fovDeg / WIDE_VIEW.fovDeg) ** Math.min(weight, 1);

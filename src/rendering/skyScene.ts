@@ -6,10 +6,10 @@ import { createBodyLayer } from './layers/bodies';
 import { createDeepSkyLayer } from './layers/deepSky';
 import { createFigureLayer } from './layers/figures';
 import { createLabelLayer } from './layers/labels';
-import { createLandscapeLayer } from './layers/landscape';
+import { createLandscapeLayers } from './layers/landscape';
 import { createLineLayer } from './layers/lines';
-import { FINDER_CIRCLES, SKY_LINE_SETS } from './layers/lineSets';
-import { createMarkerLayer } from './layers/marker';
+import { HORIZON_LINE, SKY_LINE_SETS } from './layers/lineSets';
+import { createRingLayer } from './layers/rings';
 import { createSkyLayer } from './layers/sky';
 import { createStarLayer } from './layers/stars';
 import { createSharedUniforms, updateSharedUniforms } from './shaders/sharedUniforms';
@@ -45,9 +45,9 @@ export const createSkyScene = (
     createDeepSkyLayer(context),
     starLayer,
     createBodyLayer(context),
-    createLandscapeLayer(context),
-    createLineLayer(FINDER_CIRCLES, context),
-    createMarkerLayer(context),
+    ...createLandscapeLayers(context),
+    createLineLayer(HORIZON_LINE, context),
+    createRingLayer(context),
     createLabelLayer(labelController, context),
   ];
 

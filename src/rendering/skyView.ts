@@ -37,6 +37,8 @@ export interface SkyCamera {
   horizontalToView: Matrix3;
   /** The view's center in the horizontal frame. */
   centerDirection: Vector3;
+  /** From the view's center to its corners. */
+  viewRadiusRad: number;
 }
 
 /** What one frame shows. Layers, labels and picking all read it, so they cannot disagree. */

@@ -69,10 +69,13 @@ export const createSkyViewBuilder = (catalog: Catalog): SkyViewBuilder => {
     }
     const j2000ToHorizontal = computeJ2000ToHorizontal(frame.utcMs, state.observer);
     viewToHorizontal.makeRotationFromQuaternion(frame.viewToHorizontal);
+    const projectionScalePt = computeProjectionScalePt(frame.fovDeg, viewport);
+    const halfDiagonalPt = Math.hypot(viewport.widthPt, viewport.heightPt) / 2;
     return {
       viewport,
       fovDeg: frame.fovDeg,
-      projectionScalePt: computeProjectionScalePt(frame.fovDeg, viewport),
+      projectionScalePt,
+      viewRadiusRad: 2 * Math.atan(halfDiagonalPt / projectionScalePt),
       j2000ToHorizontal,
       equatorOfDateToHorizontal: j2000ToHorizontal.clone().multiply(equatorOfDateToJ2000),
       horizontalToView: new Matrix3().setFromMatrix4(viewToHorizontal).transpose(),

@@ -1,8 +1,8 @@
 import { formatFloat } from './shaders/glsl';
 
 /** A star of magnitude 0 has this radius at `REFERENCE_FOV_DEG`. */
-const BASE_RADIUS_PT = 3;
-const RADIUS_DECAY_PER_MAG = 0.23;
+const BASE_RADIUS_PT = 3.7;
+const RADIUS_DECAY_PER_MAG = 0.25;
 const REFERENCE_FOV_DEG = 60;
 const ZOOM_GAIN_MAG_PER_OCTAVE = 0.75;
 const EXTINCTION_MAG_PER_AIRMASS = 0.16;

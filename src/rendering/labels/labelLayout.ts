@@ -83,8 +83,8 @@ const createObjectBox = (label: Label): OwnedBox => {
 };
 
 /**
- * Gives each of `labels`, in order, its slot of `previousSlots` if that is still free, or else its
- * first free slot. A label with no free slot is left out.
+ * Gives each of `labels`, in order, its first free slot. It keeps its slot of `previousSlots` while
+ * that is free and no nearer one is. A label with no free slot is left out.
  */
 export const layOutLabels = (
   labels: Label[],
@@ -109,14 +109,13 @@ export const layOutLabels = (
 
   const findPlacement = (label: Label, mayCrossEdge: boolean): LabelPlacement | null => {
     const previousSlot = previousSlots.get(label);
-    let placement = previousSlot
-      ? trySlot(label, previousSlot, KEEP_MARGIN_PT, mayCrossEdge)
-      : null;
-    const { slots } = label.style;
-    for (let index = 0; !placement && index < slots.length; index += 1) {
-      placement = trySlot(label, slots[index]!, ENTER_MARGIN_PT, mayCrossEdge);
+    const kept = previousSlot ? trySlot(label, previousSlot, KEEP_MARGIN_PT, mayCrossEdge) : null;
+    for (const slot of label.style.slots) {
+      if (kept && kept.slot.distanceLines <= slot.distanceLines) break;
+      const placement = trySlot(label, slot, ENTER_MARGIN_PT, mayCrossEdge);
+      if (placement) return placement;
     }
-    return placement;
+    return kept;
   };
 
   const placements: LabelPlacement[] = [];

@@ -3,12 +3,12 @@ import { MathUtils, type Vector3 } from 'three';
 import { convertHorizontalToVector } from '@/astronomy/frames';
 import type { Catalog, SkyObject } from '@/types/catalog';
 
-import { computeMaxFovDeg, getDeepSkyMagnitude, isDeepSkyVisible } from '../deepSkyAppearance';
+import { computeMaxFovDeg, isDeepSkyVisible } from '../deepSkyAppearance';
 import { createEclipticDirections } from '../grid';
 import { hasMarker } from '../objectAppearance';
 import { isInViewport } from '../projection';
 import { createRange } from '../range';
-import { applyInverseRotation, ReferenceFrame, type SkyCamera, type SkyView } from '../skyView';
+import { applyInverseRotation, ReferenceFrame, type SkyView } from '../skyView';
 import type { SkyStrings } from '../types';
 import { createEquatorialGridLabelSource, createHorizontalGridLabelSource } from './gridLabels';
 import { createLabel, type Label, locateLabel } from './label';
@@ -40,17 +40,13 @@ const createSelectionLabels = (object: SkyObject): Label[] =>
     hasMarker(object) ? LABEL_STYLES.selection : LABEL_STYLES.regionSelection,
   );
 
-/** Returns the angle from the view's center to its corners. */
-const computeViewRadiusRad = ({ viewport, projectionScalePt }: SkyCamera): number =>
-  2 * Math.atan(Math.hypot(viewport.widthPt, viewport.heightPt) / 2 / projectionScalePt);
-
 export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): LabelSelector => {
   const namedStars = catalog.stars.filter(({ name }) => name !== null);
   const tier1Stars = namedStars.filter(({ labelTier }) => labelTier === 1);
   const tier2Stars = namedStars.filter(({ labelTier }) => labelTier === 2);
-  const deepSkyObjects = [...catalog.deepSkyObjects].sort(
-    (first, second) => getDeepSkyMagnitude(first) - getDeepSkyMagnitude(second),
-  );
+  const deepSkyEntries = catalog.deepSkyObjects
+    .map((object) => ({ object, maxFovDeg: computeMaxFovDeg(object) }))
+    .sort((first, second) => second.maxFovDeg - first.maxFovDeg);
 
   const compassLabels = createCompassLabels(strings);
   const bodyLabels = createObjectLabels(catalog.bodies, LABEL_STYLES.body);
@@ -61,8 +57,11 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
     LABEL_STYLES.constellation,
   );
   const asterismLabels = createObjectLabels(catalog.asterisms, LABEL_STYLES.asterism);
-  const deepSkyLabels = createObjectLabels(deepSkyObjects, LABEL_STYLES.deepSky);
-  const deepSkyMaxFovsDeg = deepSkyObjects.map(computeMaxFovDeg);
+  const deepSkyLabels = createObjectLabels(
+    deepSkyEntries.map(({ object }) => object),
+    LABEL_STYLES.deepSky,
+  );
+
   const eclipticLabels = createEclipticDirections(createRange(15, 360, 60)).map((anchor) =>
     createLabel(strings.ecliptic, LABEL_STYLES.ecliptic, ReferenceFrame.J2000, anchor),
   );
@@ -75,7 +74,7 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
     const { layers, extraLayers, labelDensity, selectedObject } = view.state;
     const { centerDirection, fovDeg } = camera;
     const j2000Center = applyInverseRotation(centerDirection, camera.j2000ToHorizontal);
-    const minCosine = Math.cos(computeViewRadiusRad(camera) + CULLING_MARGIN_RAD);
+    const minCosine = Math.cos(camera.viewRadiusRad + CULLING_MARGIN_RAD);
 
     if (selectedObject !== selectionLabels[0]?.object) {
       selectionLabels = selectedObject ? createSelectionLabels(selectedObject) : [];
@@ -105,7 +104,7 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
     if (layers.labels && isDeepSkyVisible(view)) {
       addLabelsAround(
         j2000Center,
-        deepSkyLabels.filter((_, index) => fovDeg <= deepSkyMaxFovsDeg[index]!),
+        deepSkyLabels.filter((_, index) => fovDeg <= deepSkyEntries[index]!.maxFovDeg),
       );
     }
     if (hasStarLabels && labelDensity === 'all' && fovDeg <= TIER_2_MAX_FOV_DEG) {

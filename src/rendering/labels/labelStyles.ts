@@ -37,7 +37,7 @@ const SURROUNDING_SLOTS = createSlots(
   [...AXIAL_SIDES, ...DIAGONAL_SIDES],
   [0, 0.7, 1.4, 2.5, 4, 6],
 );
-const CENTERED_SLOTS = createSlots(CENTER_SIDES, [0, 1]);
+const CENTERED_SLOTS = createSlots(CENTER_SIDES, [0]);
 const ABOVE_SLOTS = createSlots([[0, -1]], [0]);
 const CORNER_SLOTS = createSlots([[1, -1]], [0]);
 

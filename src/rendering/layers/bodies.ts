@@ -36,17 +36,18 @@ interface Halo {
   widthPt: number;
 }
 
-const computeHalo = ({ body, state }: DrawnBody, view: SkyView): Halo => {
+const computeHalo = ({ body, state, direction }: DrawnBody, view: SkyView): Halo => {
   if (body.id === 'sun') {
-    // What remains during totality is the corona.
-    const glare = view.sunlightRatio * lerp(0.4, 1, view.opacities.atmosphere);
-    return { brightness: lerp(0.7, 0.9, glare), widthPt: lerp(24, 120, glare) };
+    // The ground or the Moon takes the glare away. What remains passes for the corona.
+    const groundCover = view.opacities.horizon * smoothstep(-direction.z, 0, 0.03);
+    const glare = view.sunlightRatio * (1 - groundCover) * lerp(0.4, 1, view.opacities.atmosphere);
+    return { brightness: lerp(0.7, 1, glare), widthPt: lerp(16, 110, glare) };
   }
   if (body.id === 'moon') {
     return { brightness: 0.3 * state.illuminatedFraction ** 0.7, widthPt: 44 };
   }
   const weight = 1 - smoothstep(state.magnitude, -6, 4);
-  return { brightness: 0.8 * weight, widthPt: lerp(8, 32, weight) };
+  return { brightness: 0.62 * weight, widthPt: lerp(8, 32, weight) };
 };
 
 /** The Sun, the Moon and the planets: one quad each, which holds the sphere and its halo. */

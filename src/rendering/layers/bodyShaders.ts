@@ -70,17 +70,17 @@ vec3 computeHalo(float row) {
   vec2 center = row == SUN_ROW ? vec2(0.0) : 0.4 * lightDirection.xy;
   float radius = max(distance(offset, center), 1.0);
   float window = max(1.0 - (radius - 1.0) / (haloShape.w - 1.4), 0.0);
-  float brightness = window * window / radius;
+  float brightness = window * window * (0.88 / radius + 0.12);
   if (row == SUN_ROW) {
     float angleRad = atan(offset.y, offset.x + 1e-5);
     float rays = sin(7.0 * angleRad + 1.0) * sin(12.0 * angleRad) + 0.6 * cos(6.0 * angleRad);
-    brightness *= 1.0 + 0.1 * rays * smoothstep(1.0, 3.5, radius);
+    brightness *= 1.0 + 0.07 * rays * smoothstep(1.0, 3.5, radius);
   }
   return haloShape.rgb * brightness;
 }
 
 vec3 shadeSun(vec3 normal) {
-  return mix(vec3(1.0, 0.82, 0.5), vec3(1.15, 1.12, 1.08), sqrt(normal.z));
+  return mix(vec3(1.0, 0.86, 0.58), vec3(1.05, 1.04, 1.02), normal.z);
 }
 
 // Returns the reflected light, and in alpha the share of the pixel that is lit.
@@ -94,10 +94,10 @@ vec4 shadeSphere(vec3 normal, float row, float radiusPx) {
   float incidence = dot(normal, lightDirection);
   float litShare = clamp(incidence * radiusPx + 0.5, 0.0, 1.0);
   float light = max(incidence, 0.0);
-  if (row != MOON_ROW) return vec4(albedo * litShare * (0.3 + 0.78 * sqrt(light)), litShare);
+  if (row != MOON_ROW) return vec4(albedo * litShare * (0.45 + 0.7 * sqrt(light)), litShare);
 
   // Lommel-Seeliger law: the full Moon is as bright at its limb as at its center.
-  float reflectance = 0.5 + 0.9 * sqrt(min(2.0 * light / (light + normal.z + 1e-3), 1.2));
+  float reflectance = 0.75 + 0.75 * sqrt(min(2.0 * light / (light + normal.z + 1e-3), 1.2));
   // Earthshine is strongest at new Moon, and lost in a bright sky.
   float earthshine = (0.12 - 0.1 * lightDirection.z) * max(1.0 - 2.0 * skyColorAndRadiusPx.g, 0.0);
   return vec4(albedo * mix(earthshine * vec3(0.8, 0.9, 1.1), vec3(reflectance), litShare), litShare);
@@ -139,7 +139,8 @@ void main() {
     // The disc is opaque, and the sky's own light lies in front of it.
     vec4 surface = row == SUN_ROW ? vec4(shadeSun(normal), 1.0) : shadeSphere(normal, row, radiusPx);
     vec3 light = min(tint * surface.rgb, 1.0);
-    vec3 discColor = light + skyColor * (1.0 - max(light.r, light.b)) + haloColor * 0.6 * (1.0 - surface.a);
+    light += haloColor * mix(0.3, 0.8, surface.a) * (1.0 - light);
+    vec3 discColor = light + skyColor * (1.0 - (row == SUN_ROW ? light : vec3(max(light.r, light.b))));
     color = mix(color, vec4(discColor, 1.0), coverage);
 
     if (row == SATURN_ROW) {
@@ -149,7 +150,7 @@ void main() {
       color = ring + color * (1.0 - ring.a);
     }
   }
-  writeColor(color.rgb * tintAndOpacity.a, color.a * tintAndOpacity.a);
+  fragmentColor = vec4(applyNightMode(color.rgb), color.a) * tintAndOpacity.a;
 }
 `;
 

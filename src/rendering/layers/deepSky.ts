@@ -48,7 +48,7 @@ void main() {
   float opacity = corner.z == selectedIndex
     ? 1.0
     : symbolOpacity * (1.0 - smoothstep(ellipse.w, 1.04 * ellipse.w, fovDeg));
-  color = symbol.rgb * opacity;
+  color = applyNightMode(symbol.rgb * opacity);
   shape = int(symbol.a);
 
   vec3 viewDirection = horizontalToView * convertJ2000ToHorizontal(position);
@@ -96,7 +96,7 @@ void main() {
     stroke = computeStroke(length(outsidePt) - cornerRadiusPt);
     glow = 0.0;
   }
-  writeColor(color * (0.55 * stroke + 0.3 * glow * glow), 0.0);
+  fragmentColor = vec4(color * (0.55 * stroke + 0.3 * glow * glow), 0.0);
 }
 `;
 

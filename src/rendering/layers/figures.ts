@@ -24,19 +24,26 @@ const vertexShader = /* glsl */ `
 uniform float figureOpacity;
 uniform float selectedIndex;
 in vec3 position;
+in float texelsPerRadian;
 in vec4 tileData; // Atlas u and v, channel index, constellation index.
-out vec2 uv;
-out float brightness;
+out vec3 atlasPoint; // u, v and the mipmap level.
+out vec3 color;
 flat out vec3 channelMask;
+
+const vec3 TINT = vec3(0.68, 0.77, 1.0);
+// Prefers the sharper of the two nearest mipmaps.
+const float LOD_BIAS = -0.3;
 
 void main() {
   vec3 viewDirection = horizontalToView * convertJ2000ToHorizontal(position);
   float centerDistance = length(projectToPoints(viewDirection)) / length(halfViewportPt);
   bool isSelected = tileData.w == selectedIndex;
   float peak = selectedIndex < 0.0 ? 0.42 : 0.28;
-  brightness = figureOpacity
+  float brightness = figureOpacity
     * (isSelected ? 0.56 : mix(peak, 0.14, smoothstep(0.15, 0.9, centerDistance)));
-  uv = tileData.xy;
+  color = applyNightMode(TINT * brightness);
+  float texelsPerPixel = texelsPerRadian / (computePointsPerRadian(viewDirection) * pixelRatio);
+  atlasPoint = vec3(tileData.xy, log2(texelsPerPixel) + LOD_BIAS);
   channelMask = vec3(equal(tileData.zzz, vec3(0.0, 1.0, 2.0)));
   gl_Position = computeClipPosition(viewDirection, vec2(0.0));
 }
@@ -44,22 +51,23 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 uniform sampler2D atlas;
-in vec2 uv;
-in float brightness;
+in vec3 atlasPoint;
+in vec3 color;
 flat in vec3 channelMask;
 
-const vec3 TINT = vec3(0.68, 0.77, 1.0);
-// Prefers the sharper of the two nearest mipmaps.
-const float LOD_BIAS = -0.3;
-
 void main() {
-  writeColor(TINT * (brightness * dot(texture(atlas, uv, LOD_BIAS).rgb, channelMask)), 0.0);
+  float grey = dot(textureLod(atlas, atlasPoint.xy, atlasPoint.z).rgb, channelMask);
+  fragmentColor = vec4(color * grey, 0.0);
 }
 `;
 
-const createFigureGeometry = ({ artTiles, constellations, starsById }: Catalog): BufferGeometry => {
+const createFigureGeometry = (
+  { artTiles, constellations, starsById }: Catalog,
+  atlasSizePx: number,
+): BufferGeometry => {
   const positions: number[] = [];
   const tileData: number[] = [];
+  const resolutions: number[] = [];
   const indices: number[] = [];
 
   for (const { constellationId, channelIndex, atlasBounds, figureBounds } of artTiles) {
@@ -76,6 +84,9 @@ const createFigureGeometry = ({ artTiles, constellations, starsById }: Catalog):
     const columnCount = countCells(computeDirection(0, 0.5), computeDirection(1, 0.5));
     const rowCount = countCells(computeDirection(0.5, 0), computeDirection(0.5, 1));
 
+    const widthRad = computeDirection(0, 0.5).angleTo(computeDirection(1, 0.5));
+    const texelsPerRadian = ((atlasRight - atlasLeft) * atlasSizePx) / widthRad;
+
     appendGridIndices(indices, positions.length / 3, rowCount + 1, columnCount + 1);
     for (let row = 0; row <= rowCount; row += 1) {
       for (let column = 0; column <= columnCount; column += 1) {
@@ -84,12 +95,14 @@ const createFigureGeometry = ({ artTiles, constellations, starsById }: Catalog):
         computeDirection(x, y).toArray(positions, positions.length);
         tileData.push(lerp(atlasLeft, atlasRight, x), lerp(atlasTop, atlasBottom, y));
         tileData.push(channelIndex, constellationIndex);
+        resolutions.push(texelsPerRadian);
       }
     }
   }
   return new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(positions, 3))
     .setAttribute('tileData', new Float32BufferAttribute(tileData, 4))
+    .setAttribute('texelsPerRadian', new Float32BufferAttribute(resolutions, 1))
     .setIndex(indices);
 };
 
@@ -111,7 +124,8 @@ export const createFigureLayer = ({ catalog, textures, sharedUniforms }: LayerCo
       mesh.visible = opacities.art > 0;
       if (!mesh.visible) return;
 
-      if (!mesh.geometry.index) mesh.geometry = createFigureGeometry(catalog);
+      if (!mesh.geometry.index)
+        mesh.geometry = createFigureGeometry(catalog, textures.art.image.width);
       uniforms.figureOpacity.value = opacities.art * lerp(DAY_OPACITY, 1, darkness);
       uniforms.selectedIndex.value =
         selectedObject?.kind === 'constellation'

@@ -10,6 +10,12 @@ export const QUAD_CORNERS = [
   [1, 1],
 ] as const;
 
+/** Appends the quad of `vertex`, its successor, and the two vertices `stride` after those. */
+export const appendQuadIndices = (indices: number[], vertex: number, stride: number): void => {
+  const opposite = vertex + stride;
+  indices.push(vertex, vertex + 1, opposite, opposite, vertex + 1, opposite + 1);
+};
+
 /** Appends the triangles of a grid whose vertices are stored row by row from `firstVertex`. */
 export const appendGridIndices = (
   indices: number[],
@@ -19,9 +25,7 @@ export const appendGridIndices = (
 ): number[] => {
   for (let row = 0; row < rowCount - 1; row += 1) {
     for (let column = 0; column < columnCount - 1; column += 1) {
-      const vertex = firstVertex + row * columnCount + column;
-      const nextRowVertex = vertex + columnCount;
-      indices.push(vertex, vertex + 1, nextRowVertex, nextRowVertex, vertex + 1, nextRowVertex + 1);
+      appendQuadIndices(indices, firstVertex + row * columnCount + column, columnCount);
     }
   }
   return indices;
@@ -29,7 +33,7 @@ export const appendGridIndices = (
 
 export const createQuadIndices = (quadCount: number): number[] => {
   const indices: number[] = [];
-  for (let quad = 0; quad < quadCount; quad += 1) appendGridIndices(indices, 4 * quad, 2, 2);
+  for (let quad = 0; quad < quadCount; quad += 1) appendQuadIndices(indices, 4 * quad, 2);
   return indices;
 };
 
@@ -46,10 +50,7 @@ export const setQuads = <Geometry extends BufferGeometry>(
   return geometry;
 };
 
-/**
- * Returns rings of the horizontal frame at `altitudesDeg`, with a unit vector (`position`) and an
- * `azimuthRad` for each vertex.
- */
+/** Returns rings of unit vectors of the horizontal frame, at `altitudesDeg`. */
 export const createDomeGeometry = (
   altitudesDeg: number[],
   azimuthStepDeg: number,
@@ -66,9 +67,9 @@ export const createDomeGeometry = (
     );
   }
   const indices = appendGridIndices([], 0, altitudesDeg.length, azimuthsRad.length);
-  const vertexAzimuthsRad = altitudesDeg.flatMap(() => azimuthsRad);
+
   return new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(positions, 3))
-    .setAttribute('azimuthRad', new Float32BufferAttribute(vertexAzimuthsRad, 1))
+
     .setIndex(new Uint16BufferAttribute(indices, 1));
 };

@@ -59,12 +59,14 @@ void main() {
   vec2 cellOrigin = vec2(cell % ${GLYPH_ATLAS.columnCount}, cell / ${GLYPH_ATLAS.columnCount});
   uv = (cellOrigin + cellPointEm / CELL_SIZE_EM) / CELL_COUNTS;
 
-  // Against a bright sky, text turns white and its dark outline grows stronger.
-  float skyLight = smoothstep(0.1, 0.5, computeSkyColor(direction).g);
+  // Against a bright sky, text turns white. Its outline is strongest against a pale one.
+  float skyLuminance = computeSkyColor(direction).g;
+  float skyLight = smoothstep(0.1, 0.5, skyLuminance);
+  float outlineOpacity = 0.55 - 0.35 * skyLight + 0.45 * smoothstep(0.45, 0.8, skyLuminance);
   float opacity = clamp(textBox.w, paint.a / 255.0 - fadeProgress, paint.a / 255.0 + fadeProgress);
-  color = vec4(mix(paint.rgb / 255.0, vec3(1.0), 0.75 * skyLight), opacity);
+  color = vec4(applyNightMode(mix(paint.rgb / 255.0, vec3(1.0), 0.75 * skyLight)), opacity);
   vec3 boxPt = textBox.xyz / ${formatFloat(UNITS_PER_PT)};
-  edge = vec2(${formatEm(GLYPH_ATLAS.distanceRangePx)} * boxPt.z * pixelRatio, mix(0.55, 0.7, skyLight));
+  edge = vec2(${formatEm(GLYPH_ATLAS.distanceRangePx)} * boxPt.z * pixelRatio, outlineOpacity);
 
   vec2 offsetEm = vec2(penEm - PADDING_EM + cellPointEm.x, MIDLINE_EM - cellPointEm.y);
   gl_Position = advanceEm > 0.0
@@ -85,7 +87,7 @@ void main() {
   float field = textureLod(atlas, uv, 0.0).r;
   float fill = clamp((field - CONTOUR) * edge.x + 0.55, 0.0, 1.0);
   float outline = edge.y * smoothstep(0.1, CONTOUR, field);
-  writeColor(color.rgb * (fill * color.a), mix(outline, 1.0, fill) * color.a);
+  fragmentColor = vec4(color.rgb * fill, mix(outline, 1.0, fill)) * color.a;
 }
 `;
 

@@ -38,10 +38,17 @@ export interface LayerShaders {
 }
 
 /** On phones mediump is a 16-bit float, too coarse for directions and texture coordinates. */
-const PRECISION_HEADER =
-  'precision highp float;\nprecision highp int;\nprecision mediump sampler2D;\n';
+const COMMON_HEADER = /* glsl */ `
+precision highp float;
+precision highp int;
+precision mediump sampler2D;
+${NIGHT_MODE_CHUNK}
+`;
 
-/** Layers are drawn in order with premultiplied alpha, which leaves the framebuffer opaque. */
+/**
+ * Layers are drawn in order with premultiplied alpha, which leaves the framebuffer opaque. An alpha
+ * of 0 adds light without hiding what is behind it.
+ */
 export const createLayerMaterial = (
   { vertexShader, fragmentShader }: LayerShaders,
   sharedUniforms: SharedUniforms,
@@ -49,8 +56,8 @@ export const createLayerMaterial = (
 ): RawShaderMaterial =>
   new RawShaderMaterial({
     glslVersion: GLSL3,
-    vertexShader: PRECISION_HEADER + PROJECTION_CHUNK + vertexShader,
-    fragmentShader: PRECISION_HEADER + NIGHT_MODE_CHUNK + fragmentShader,
+    vertexShader: COMMON_HEADER + PROJECTION_CHUNK + vertexShader,
+    fragmentShader: `${COMMON_HEADER}out vec4 fragmentColor;${fragmentShader}`,
     uniforms: { ...sharedUniforms, ...uniforms },
     blending: CustomBlending,
     blendSrc: OneFactor,

@@ -8,7 +8,6 @@ import type { LineSet, Polyline } from './lines';
 
 /** A chord of this length strays less than half a point from its curve. */
 const CURVE_STEP_DEG = 4;
-const FINDER_DIAMETERS_DEG = [0.5, 2, 4];
 
 const createParallel = (latitudeDeg: number): Polyline => ({
   points: createRange(0, 360, CURVE_STEP_DEG).map((longitudeDeg) =>
@@ -94,7 +93,7 @@ export const SKY_LINE_SETS: LineSet[] = [
     frame: ReferenceFrame.J2000,
     colorHex: '#94b8f5',
     nightOpacity: 0.42,
-    dayOpacity: 0.22,
+    dayOpacity: 0.32,
     widthPt: 1,
     createPolylines: (catalog) => createStarLines(catalog.constellations, catalog),
     getOwners: ({ constellations }) => constellations,
@@ -111,14 +110,13 @@ export const SKY_LINE_SETS: LineSet[] = [
   },
 ];
 
-/** The view looks along −z, so circles around its center are parallels near latitude −90°. */
-export const FINDER_CIRCLES: LineSet = {
-  layerName: 'finderCircles',
-  frame: ReferenceFrame.View,
-  colorHex: '#ff5c54',
-  nightOpacity: 0.75,
-  dayOpacity: 0.9,
-  widthPt: 1,
-  createPolylines: () =>
-    FINDER_DIAMETERS_DEG.map((diameterDeg) => createParallel(diameterDeg / 2 - 90)),
+/** Drawn over the landscape. */
+export const HORIZON_LINE: LineSet = {
+  layerName: 'horizon',
+  frame: ReferenceFrame.Horizontal,
+  colorHex: '#c4d8f0',
+  nightOpacity: 0.25,
+  dayOpacity: 0.45,
+  widthPt: 0.8,
+  createPolylines: () => [createParallel(0)],
 };

@@ -68,6 +68,7 @@ void main() {
   // A line thinner than a pixel is drawn one pixel wide and fainter.
   color = min(widthPx, 1.0)
     * (isSelected ? 0.8 * vec4(selectionColor, 1.0) : lineOpacity * vec4(lineColor, 1.0));
+  color.rgb = applyNightMode(color.rgb);
   extentPx = 0.5 * max(widthPx, 1.0) + 0.5;
   offsetPx = lineData.x * extentPx;
 
@@ -82,8 +83,7 @@ flat in float extentPx;
 in float offsetPx;
 
 void main() {
-  float coverage = clamp(extentPx - abs(offsetPx), 0.0, 1.0);
-  writeColor(color.rgb * coverage, color.a * coverage);
+  fragmentColor = color * clamp(extentPx - abs(offsetPx), 0.0, 1.0);
 }
 `;
 

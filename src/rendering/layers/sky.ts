@@ -1,6 +1,7 @@
 import { Mesh, NoBlending, RepeatWrapping } from 'three';
 
 import { createRange } from '../range';
+import { DITHER_CHUNK } from '../shaders/ditherChunk';
 import { SKY_COLOR_CHUNK } from '../shaders/skyColorChunk';
 import { STAR_APPEARANCE_CHUNK } from '../starAppearance';
 import { createDomeGeometry } from './geometry';
@@ -37,18 +38,30 @@ uniform float milkyWayBrightness;
 in vec3 position;
 out vec3 skyColor;
 out float milkyWayWeight;
+flat out vec3 milkyWayTint;
 out vec3 mapCoordinates;
 flat out float seamDistance;
 
+const vec3 GALACTIC_POLE = vec3(-0.8677, -0.1981, 0.456);
+const vec3 MAGELLANIC_CLOUDS = vec3(0.17, 0.21, -0.963);
+
+// Returns 0 where the map is black, which spares those pixels the texture lookup.
+float computeMapMask(vec3 j2000) {
+  return max(
+    1.0 - smoothstep(0.36, 0.54, abs(dot(j2000, GALACTIC_POLE))),
+    smoothstep(0.92, 0.95, dot(j2000, MAGELLANIC_CLOUDS)));
+}
+
 void main() {
   float skyWeight = computeSkyWeight(position.z);
-  skyColor = computeSkyColor(position) * skyWeight;
-  milkyWayWeight = milkyWayBrightness * mix(1.0, skyWeight, groundOpacity)
+  skyColor = applyNightMode(computeSkyColor(position) * skyWeight);
+  vec3 j2000 = position * j2000ToHorizontal;
+  milkyWayTint = applyNightMode(vec3(1.0));
+  milkyWayWeight = milkyWayBrightness * computeMapMask(j2000) * mix(1.0, skyWeight, groundOpacity)
     * exp(-1.1 * computeExtinctionMag(position.z, atmosphereOpacity));
 
   // u jumps at the map's edge. x jumps there and y on the opposite side of the sky, and each
   // triangle uses the one that is continuous across it.
-  vec3 j2000 = position * j2000ToHorizontal;
   float u = 0.25 - atan(j2000.y, j2000.x + 1e-9) / radians(360.0);
   float v = acos(clamp(j2000.z, -1.0, 1.0)) / radians(180.0);
   mapCoordinates = vec3(fract(u), fract(u + 0.5) - 0.5, v);
@@ -59,19 +72,21 @@ void main() {
 `;
 
 const fragmentShader = /* glsl */ `
+${DITHER_CHUNK}
 uniform sampler2D milkyWayMap;
 in vec3 skyColor;
 in float milkyWayWeight;
+flat in vec3 milkyWayTint;
 in vec3 mapCoordinates;
 flat in float seamDistance;
 
 void main() {
-  vec3 color = skyColor + computeDither();
+  vec3 color = skyColor;
   if (milkyWayWeight > 0.0) {
     vec2 uv = seamDistance > 0.25 ? mapCoordinates.xz : mapCoordinates.yz;
-    color += milkyWayWeight * textureLod(milkyWayMap, uv, 0.0).rgb;
+    color += milkyWayWeight * milkyWayTint * textureLod(milkyWayMap, uv, 0.0).rgb;
   }
-  writeColor(color, 1.0);
+  fragmentColor = vec4(applyDither(color), 1.0);
 }
 `;
 

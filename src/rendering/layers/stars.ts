@@ -43,9 +43,9 @@ void main() {
 
   float trueRadiusPx = computeStarRadiusPt(magnitude, zoomGainMag) * pixelRatio;
   float radiusPx = max(trueRadiusPx, MIN_RADIUS_PX);
-  float peak = min(exp(0.5 * (3.9 - drawnMagnitude)), 2.4) * trueRadiusPx / radiusPx;
-  float glowWeight = (1.0 - smoothstep(-0.5, 3.4, drawnMagnitude)) * smoothstep(1.0, 5.0, contrastMag);
-  float extentPx = radiusPx * mix(1.35, 5.0, sqrt(glowWeight));
+  float peak = min(exp(0.52 * (3.9 - drawnMagnitude)), 3.0) * trueRadiusPx / radiusPx;
+  float glowWeight = (1.0 - smoothstep(-0.5, 4.0, drawnMagnitude)) * smoothstep(1.0, 5.0, contrastMag);
+  float extentPx = radiusPx * mix(1.35, 4.5, sqrt(glowWeight));
   core = vec2(peak * visibility, 1.0 / radiusPx);
   glow = vec2(0.5 * glowWeight, 1.0 / extentPx);
   // The eye sees little color in faint stars.
@@ -75,7 +75,7 @@ void main() {
   float glowFalloff = max(1.0 - distancePx * glow.y, 0.0);
   float brightness = core.x * exp(-2.6 * coreDistance * coreDistance)
     + glow.x * glowFalloff * glowFalloff * glowFalloff;
-  writeColor(tint * brightness, 0.0);
+  fragmentColor = vec4(applyNightMode(tint * brightness), 0.0);
 }
 `;
 
