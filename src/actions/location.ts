@@ -34,7 +34,7 @@ const acceptFix = (position: GeoPosition): GeoPosition => {
 };
 
 /** Resolves null on a failure or a timeout. A fix that arrives after the timeout is still used. */
-export const requestFix = async (
+const requestFixWithAccuracy = async (
   location: LocationSource,
   accuracy: LocationAccuracy,
 ): Promise<GeoPosition | null> => {
@@ -48,6 +48,13 @@ export const requestFix = async (
   });
   if (!fix) useLocationStore.setState({ hasFixFailed: true });
   return fix;
+};
+
+/** Resolves null if neither the network nor the satellites give a fix in time. */
+export const requestFix = async (location: LocationSource): Promise<GeoPosition | null> => {
+  const fix = await requestFixWithAccuracy(location, 'balanced');
+  if (fix || !useLocationStore.getState().isUpdating) return fix;
+  return requestFixWithAccuracy(location, 'high');
 };
 
 const loadLastKnownFix = async (location: LocationSource): Promise<void> => {
@@ -67,8 +74,7 @@ const updateAccess = async (accessRequest: Promise<LocationAccess>): Promise<boo
 const locateDevice = async (location: LocationSource): Promise<void> => {
   if (!useLocationStore.getState().isUpdating) return;
   loadLastKnownFix(location).catch(() => undefined);
-  const fix = await requestFix(location, 'balanced');
-  if (!fix && useLocationStore.getState().isUpdating) await requestFix(location, 'high');
+  await requestFix(location);
 };
 
 /** Opens the explanation or the picker, unless the sky already has a place. */

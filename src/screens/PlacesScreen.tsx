@@ -56,9 +56,9 @@ export const PlacesScreen = (): ReactElement => {
         data={places}
         renderItem={({ item }) => <PlaceRow place={item} isEditable onActivate={pickPlace} />}
         ListHeaderComponent={query === '' ? header : null}
-        ListEmptyComponent={<Card>{emptyMessage}</Card>}
+        ListEmptyComponent={<Card className="mt-2">{emptyMessage}</Card>}
         ListFooterComponent={KeyboardSpacer}
-        contentContainerClassName="gap-2 px-4"
+        contentContainerClassName="px-4"
         windowSize={5}
         {...scrollProps}
       />

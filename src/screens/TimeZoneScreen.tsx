@@ -8,7 +8,7 @@ import { SearchList } from '@/components/places/SearchList';
 import { RadioRow } from '@/components/RadioRow';
 import { Screen } from '@/components/Screen';
 import { previewTimeZone } from '@/helpers/placeForm';
-import { formatTimeZone } from '@/helpers/placeTimeZone';
+import { formatTimeZone, isKnownTimeZone } from '@/helpers/placeTimeZone';
 import { createTimeFormat } from '@/helpers/timeFormat';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { usePlaceForm } from '@/hooks/usePlaceForm';
@@ -24,12 +24,14 @@ export const TimeZoneScreen = (): ReactElement => {
   const { catalog } = useTownCatalog();
   const [entries] = useState(listTimeZones);
   const [query, setQuery] = useState('');
-  const results = useMemo(
-    () => searchTimeZones(entries, catalog, query),
-    [entries, catalog, query],
-  );
   const formTimeZone = previewTimeZone(form.getValues());
   const isAutomatic = formTimeZone !== form.getValues('timeZoneOverride')?.timeZone;
+  const checkedTimeZone = isAutomatic ? null : formTimeZone;
+
+  const results = useMemo(() => {
+    const matches = searchTimeZones(entries, catalog, query);
+    return checkedTimeZone && query === '' ? [...new Set([checkedTimeZone, ...matches])] : matches;
+  }, [entries, catalog, query, checkedTimeZone]);
 
   const pickTimeZone = (timeZone: string | null): void => {
     const timeZoneOverride = timeZone === null ? null : { timeZone, replacedTimeZone: null };
@@ -38,7 +40,9 @@ export const TimeZoneScreen = (): ReactElement => {
   };
 
   const formatOffset = (timeZone: string): string =>
-    createTimeFormat(timeZone, clock.getPreferences()).formatUtcOffset(clock.getNowMs());
+    isKnownTimeZone(timeZone)
+      ? createTimeFormat(timeZone, clock.getPreferences()).formatUtcOffset(clock.getNowMs())
+      : t('timeZones.unknown');
 
   const automaticRow = (
     <RadioRow
@@ -61,7 +65,7 @@ export const TimeZoneScreen = (): ReactElement => {
           <RadioRow
             title={formatTimeZone(timeZone)}
             subtitle={formatOffset(timeZone)}
-            isChecked={!isAutomatic && timeZone === formTimeZone}
+            isChecked={timeZone === checkedTimeZone}
             onPress={() => pickTimeZone(timeZone)}
           />
         )}

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice';
 import { useObserver } from '@/hooks/useObserver';
 import { useLocationStore } from '@/stores/location.store';
 
-/** Says that the sky is that of latitude 0 and longitude 0, once no fix is expected soon. */
+/** Prompts for a place while the sky is that of 0°, 0° and no fix is expected soon. */
 export const LocationNotice = (): ReactElement | null => {
   const { t } = useTranslation('location');
   const { source } = useObserver();
@@ -18,7 +18,7 @@ export const LocationNotice = (): ReactElement | null => {
     <Notice
       icon="map-marker-question-outline"
       message={t('notice.message')}
-      actions={[{ label: t('notice.choosePlace'), onPress: () => openSheet('placePicker') }]}
+      actions={[{ label: t('notice.addPlace'), onPress: () => openSheet('placePicker') }]}
     />
   );
 };

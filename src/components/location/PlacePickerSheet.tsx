@@ -35,7 +35,7 @@ export const PlacePickerSheet = (): ReactElement => {
     data: places,
     renderItem: ({ item }) => <PlaceRow place={item} onActivate={pickPlace} />,
     ListHeaderComponent: currentLocation,
-    contentContainerStyle: { gap: 8, paddingHorizontal: 16, paddingBottom: 8 },
+    contentContainerStyle: { paddingHorizontal: 16, paddingBottom: 8 },
   };
 
   return (
@@ -50,13 +50,13 @@ export const PlacePickerSheet = (): ReactElement => {
       }
       onClosed={() => closeSheet('placePicker')}
     >
-      <View className="gap-2">
+      <View>
         {currentLocation}
         {places.map((place) => (
           <PlaceRow key={place.id} place={place} onActivate={pickPlace} />
         ))}
         {places.length === 0 && (
-          <Typography variant="detail" color="muted" className="pt-2 text-center">
+          <Typography variant="detail" color="muted" className="pt-4 text-center">
             {t('places:empty')}
           </Typography>
         )}

@@ -26,7 +26,7 @@ export const PlaceRow = memo(function PlaceRow({
   const { storage } = useServices();
   const { id, name } = place;
   return (
-    <Card className="flex-row items-center">
+    <Card className="mt-2 flex-row items-center">
       <RadioRow
         className={isEditable ? 'flex-1 pr-0' : 'flex-1'}
         title={name}

@@ -26,7 +26,7 @@ export const PositionShortcuts = (): ReactElement => {
 
   useEffect(() => {
     if (!isLocating) return;
-    void requestFix(location, 'high').then((fix) => {
+    void requestFix(location).then((fix) => {
       if (fix) fillPlaceForm({ setValue }, createPositionValues(fix));
       setStatus(fix ? 'idle' : 'failed');
     });
