@@ -5,6 +5,7 @@ import {
   type DateTimeFields,
   replaceDateTimeFields,
 } from '@/helpers/timeSteps';
+import { MINUTE_MS } from '@/helpers/timeUnits';
 import type { Clock } from '@/services/clock';
 import { useTimeStore } from '@/stores/time.store';
 import type { SkyObject } from '@/types/catalog';
@@ -32,6 +33,9 @@ export const setManualTime = (utcMs: number, timeZone: string): void => {
   const utc = new Date(clampTime(utcMs, timeZone)).toISOString();
   useTimeStore.setState({ live: false, utc, playback: null });
 };
+
+export const stepMinutes = (clock: Clock, minuteCount: number, timeZone: string): void =>
+  setManualTime(getSkyUtcMs(clock) + minuteCount * MINUTE_MS, timeZone);
 
 export const stepHours = (clock: Clock, hourCount: number, timeZone: string): void =>
   setManualTime(addHours(getSkyUtcMs(clock), hourCount), timeZone);

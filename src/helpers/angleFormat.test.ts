@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {
   formatAltitude,
+  formatAngularSize,
   formatAzimuth,
   formatDeclination,
   formatMagnitude,
@@ -101,6 +102,16 @@ describe('formatMagnitude', () => {
     [-0.001, '0.0'],
   ])('formats %f as %s', (magnitude, expected) => {
     expect(formatMagnitude(magnitude)).toBe(expected);
+  });
+});
+
+describe('formatAngularSize', () => {
+  it.each([
+    [177.8, '3°'],
+    [31.4, '31′'],
+    [0.0617, '3.7″'],
+  ])('formats %f arcmin as %s', (sizeArcmin, expected) => {
+    expect(formatAngularSize(sizeArcmin)).toBe(expected);
   });
 });
 

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { toggleFavorite } from '@/actions/settings';
 import { closeSheet } from '@/actions/sheets';
@@ -27,6 +28,8 @@ import { PositionCard } from './PositionCard';
 
 /** The sky turns by less than the displayed 0.1° in this time. */
 const LIVE_INTERVAL_MS = 20_000;
+/** At the default text size. It leaves the center of the view, and so the object, uncovered. */
+const MAX_HEIGHT_FRACTION = 0.5;
 
 const FavoriteButton = ({ object }: { object: SkyObject }): ReactElement => {
   const { t } = useTranslation('object');
@@ -50,6 +53,7 @@ export const ObjectSheet = ({ object }: { object: SkyObject }): ReactElement => 
   const catalog = useCatalog();
   const observer = useObserver();
   const getTypeLabel = useObjectTypeLabel();
+  const { fontScale } = useWindowDimensions();
   const utcMs = useSkyTime(LIVE_INTERVAL_MS);
   const details = useMemo(
     () => computeObjectDetails(catalog, object, utcMs, observer),
@@ -65,6 +69,7 @@ export const ObjectSheet = ({ object }: { object: SkyObject }): ReactElement => 
       title={getObjectName(object)}
       subtitle={getTypeLabel(object)}
       headerAction={<FavoriteButton object={object} />}
+      maxHeightFraction={MAX_HEIGHT_FRACTION * fontScale}
       onClosed={() => closeSheet('object')}
     >
       <ObjectSummary details={details} />

@@ -20,7 +20,7 @@ const EPOCHS = ['j2000', 'ofDate'] as const;
 
 const ValueCell = ({ label, value }: Fact): ReactElement => (
   <View accessible role="group" aria-label={`${label}, ${value}`}>
-    <Typography variant="caption" color="muted">
+    <Typography variant="tiny" color="muted">
       {label}
     </Typography>
     <Typography variant="emphasis">{value}</Typography>

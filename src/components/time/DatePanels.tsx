@@ -23,7 +23,8 @@ export const YearPanel = ({ fields: { year }, onChange, onConfirm }: PanelProps)
           columnCount={7}
           values={listRange(YEAR_RANGE.min, YEAR_RANGE.max, 10)}
           selectedValue={decade}
-          formatName={(value) => t('picker.decadeName', { year: value })}
+          textVariant="caption"
+          formatValue={(value) => t('picker.decadeName', { year: value })}
           onSelect={(value) => onChange(Math.min(value + (year % 10), YEAR_RANGE.max))}
         />
       </View>

@@ -25,8 +25,7 @@ interface OptionGridProps extends Pick<
   /** Empty cells before the first option. */
   leadingCellCount?: number;
   formatValue?: (value: number) => string;
-  /** Returns the accessible name, if it differs from the text. */
-  formatName?: (value: number) => string;
+  textVariant?: ComponentProps<typeof OptionButton>['textVariant'];
   onSelect: (value: number) => void;
 }
 
@@ -40,7 +39,7 @@ export const OptionGrid = ({
   selectedValue,
   leadingCellCount = 0,
   formatValue = String,
-  formatName = formatValue,
+  textVariant,
   onSelect,
   ...gridProps
 }: OptionGridProps): ReactElement => (
@@ -52,7 +51,7 @@ export const OptionGrid = ({
       <OptionButton
         key={value}
         label={formatValue(value)}
-        aria-label={formatName(value)}
+        textVariant={textVariant}
         isSelected={value === selectedValue}
         onPress={() => onSelect(value)}
       />

@@ -1,10 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { stepMinutes } from '@/actions/time';
+import { Button } from '@/components/Button';
 import { HOUR_MS } from '@/helpers/timeUnits';
+import { useObserver } from '@/hooks/useObserver';
+import { useServices } from '@/hooks/useServices';
 import { useZoneFormat } from '@/hooks/useTimeFormat';
 
+import { Grid } from './Grid';
 import { listRange, OptionGrid, type PanelProps } from './OptionGrid';
 
 export const formatMinute = (minute: number): string => String(minute).padStart(2, '0');
@@ -24,34 +28,32 @@ export const HourPanel = ({ fields, onConfirm }: PanelProps): ReactElement => {
   );
 };
 
-export const MinutePanel = ({
-  fields: { minute },
-  onChange,
-  onConfirm,
-}: PanelProps): ReactElement => {
+export const MinutePanel = ({ fields: { minute }, onConfirm }: PanelProps): ReactElement => {
   const { t } = useTranslation('time');
-  const firstMinute = minute - (minute % 10);
+  const { clock } = useServices();
+  const { timeZone } = useObserver();
   return (
     <>
-      <View className="rounded-lg bg-surface">
-        <OptionGrid
-          label={t('picker.tensOfMinutes')}
-          columnCount={6}
-          values={listRange(0, 50, 10)}
-          selectedValue={firstMinute}
-          formatValue={formatMinute}
-          formatName={(value) => t('picker.minutesFrom', { minute: value })}
-          onSelect={onChange}
-        />
-      </View>
       <OptionGrid
         label={t('picker.fields.minute')}
-        columnCount={5}
-        values={listRange(firstMinute, firstMinute + 9)}
+        columnCount={4}
+        values={listRange(0, 55, 5)}
         selectedValue={minute}
         formatValue={formatMinute}
         onSelect={onConfirm}
       />
+      <Grid columnCount={2}>
+        <Button
+          variant="secondary"
+          label={t('picker.previousMinute')}
+          onPress={() => stepMinutes(clock, -1, timeZone)}
+        />
+        <Button
+          variant="secondary"
+          label={t('picker.nextMinute')}
+          onPress={() => stepMinutes(clock, 1, timeZone)}
+        />
+      </Grid>
     </>
   );
 };

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { EyeSafetyWarning } from '@/components/object/EyeSafetyWarning';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
+import type { TimeFormat } from '@/helpers/timeFormat';
 import { getDateTimeFields } from '@/helpers/timeSteps';
 import { useObserver } from '@/hooks/useObserver';
 import { useOpenSky } from '@/hooks/useOpenSky';
@@ -14,11 +15,20 @@ import { describeEvent } from './describeEvent';
 import type { CalendarEntry, CalendarMonth } from './generateCalendar';
 import { TonightRow } from './TonightRow';
 
-const EventRow = memo(function EventRow({ event, bestUtcMs }: CalendarEntry): ReactElement {
+interface EventRowProps extends CalendarEntry {
+  timeFormat: TimeFormat;
+}
+
+const EventRow = memo(function EventRow({
+  event,
+  bestUtcMs,
+  isUnobservable,
+  timeFormat,
+}: EventRowProps): ReactElement {
   const { t } = useTranslation('tonight');
   const { latitudeDeg, timeZone } = useObserver();
-  const timeFormat = useTimeFormat();
   const openSky = useOpenSky();
+  const { title, detail } = describeEvent(event, latitudeDeg, timeFormat);
   const viewUtcMs = bestUtcMs ?? event.utcMs;
   const bestTimeCaption = timeFormat.isSameDay(viewUtcMs, event.utcMs)
     ? t('bestAt')
@@ -34,7 +44,8 @@ const EventRow = memo(function EventRow({ event, bestUtcMs }: CalendarEntry): Re
           <Typography variant="label">{getDateTimeFields(event.utcMs, timeZone).day}</Typography>
         </View>
       }
-      {...describeEvent(event, latitudeDeg, timeFormat)}
+      title={title}
+      detail={isUnobservable ? t('events.notVisible') : detail}
       timeCaption={bestUtcMs === null ? undefined : bestTimeCaption}
       timeText={timeFormat.formatTime(viewUtcMs)}
       onPress={() => openSky(viewUtcMs, event.object)}
@@ -45,12 +56,16 @@ const EventRow = memo(function EventRow({ event, bestUtcMs }: CalendarEntry): Re
 });
 
 export const MonthSection = ({ month }: { month: CalendarMonth }): ReactElement => {
-  const { formatMonthYear } = useTimeFormat();
+  const timeFormat = useTimeFormat();
   return (
     <View className="pb-5">
-      <Section title={formatMonthYear(month.utcMs)}>
+      <Section title={timeFormat.formatMonthYear(month.utcMs)}>
         {month.entries.map((entry) => (
-          <EventRow key={`${entry.event.kind}:${entry.event.utcMs}`} {...entry} />
+          <EventRow
+            key={`${entry.event.kind}:${entry.event.utcMs}`}
+            {...entry}
+            timeFormat={timeFormat}
+          />
         ))}
       </Section>
     </View>

@@ -12,10 +12,14 @@ const MADRID = { latitudeDeg: 40.42, longitudeDeg: -3.7, elevationM: 0 };
 const TIME_ZONE = 'Europe/Madrid';
 const TIME_FORMAT = createTimeFormat(TIME_ZONE, { locale: 'en-GB', uses24HourClock: true });
 
+const listEntries = async (position) => {
+  const night = computeNight(Date.parse('2027-01-15T22:00Z'), position);
+  return [...generateCalendar(await loadCatalog(readDataAsset), night, position)].at(-1);
+};
+
 let entries;
 beforeAll(async () => {
-  const night = computeNight(Date.parse('2027-01-15T22:00Z'), MADRID);
-  entries = [...generateCalendar(await loadCatalog(readDataAsset), night, MADRID)].at(-1);
+  entries = await listEntries(MADRID);
 });
 
 const getTitle = ({ event }) => describeEvent(event, MADRID.latitudeDeg, TIME_FORMAT).title;
@@ -41,6 +45,11 @@ describe('generateCalendar', () => {
       computeObjectPosition(getBody('sun'), utcMs, MADRID).altitudeDeg;
     expect(getSunAltitudeDeg(event.utcMs)).toBeGreaterThan(0);
     expect(getSunAltitudeDeg(bestUtcMs)).toBeLessThan(-18);
+  });
+
+  it('marks a shower whose radiant never rises as unobservable', async () => {
+    const southernEntries = await listEntries({ ...MADRID, latitudeDeg: -34 });
+    expect(southernEntries.find(({ event }) => event.name === 'Ursids').isUnobservable).toBe(true);
   });
 });
 

@@ -11,6 +11,8 @@ export interface CalendarEntry {
   event: SkyEvent;
   /** When to look, for an event that lasts for days and can be seen from here. */
   bestUtcMs: number | null;
+  /** The search for `bestUtcMs` found the object never up in a dark sky. */
+  isUnobservable: boolean;
 }
 
 export interface CalendarMonth {
@@ -30,11 +32,14 @@ const LONG_EVENT_KINDS: SkyEvent['kind'][] = [
 /** An event up to this long after sunrise is nearer to the night before than to the next. */
 const MORNING_DURATION_MS = 6 * HOUR_MS;
 
-const findBestTime = (event: SkyEvent, position: GeoPosition): number | null => {
-  if (!LONG_EVENT_KINDS.includes(event.kind)) return null;
-  if (event.kind === 'conjunction' && event.isNearSun) return null;
+const createEntry = (event: SkyEvent, position: GeoPosition): CalendarEntry => {
+  const isNearSun = event.kind === 'conjunction' && event.isNearSun;
+  if (isNearSun || !LONG_EVENT_KINDS.includes(event.kind)) {
+    return { event, bestUtcMs: null, isUnobservable: false };
+  }
   const nearestNight = computeNight(event.utcMs - MORNING_DURATION_MS, position);
-  return findBestView(event.object, nearestNight, position)?.utcMs ?? null;
+  const view = findBestView(event.object, nearestNight, position);
+  return { event, bestUtcMs: view?.utcMs ?? null, isUnobservable: view === null };
 };
 
 /**
@@ -52,7 +57,7 @@ export function* generateCalendar(
     yield entries;
     for (const event of events.filter((foundEvent) => !listedEvents.has(foundEvent))) {
       listedEvents.add(event);
-      entries = [...entries, { event, bestUtcMs: findBestTime(event, position) }];
+      entries = [...entries, createEntry(event, position)];
       yield entries.sort((first, second) => first.event.utcMs - second.event.utcMs);
     }
   }
