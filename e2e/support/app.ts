@@ -69,3 +69,17 @@ export const expectViewDirection = (
       return Math.max(Math.abs(actual.altitudeDeg - altitudeDeg), Math.abs(azimuthErrorDeg));
     })
     .toBeLessThanOrEqual(toleranceDeg);
+
+export const tapSwitch = (page: Page, name: string) =>
+  page.getByRole('switch', { name, exact: true }).tap();
+
+/** Searches for `query`, and picks the result whose name starts with `resultName`. */
+export const pickSearchResult = async (page: Page, query: string, resultName = query) => {
+  await tapButton(page, 'Search');
+  await page.getByRole('textbox').fill(query);
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: new RegExp(`^${resultName}`) })
+    .first()
+    .tap();
+};

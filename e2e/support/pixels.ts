@@ -23,3 +23,19 @@ export const expectOnlyRed = async (page: Page, screenName: string) => {
   expect({ green, blue }, screenName).toEqual({ green: 0, blue: 0 });
   expect(red, screenName).toBeGreaterThan(40);
 };
+
+/** Returns the pixels of a square around `center`, with their positions. */
+export const readPixelsAround = async (
+  page: Page,
+  center: { x: number; y: number },
+  radiusPt: number,
+) => {
+  const { getPixel } = await captureScreen(page);
+  const offsets = Array.from({ length: 2 * radiusPt + 1 }, (_, index) => index - radiusPt);
+  return offsets.flatMap((offsetY) =>
+    offsets.map((offsetX) => {
+      const [x, y] = [Math.floor(center.x) + offsetX + 0.5, Math.floor(center.y) + offsetY + 0.5];
+      return { x, y, ...getPixel(x, y) };
+    }),
+  );
+};

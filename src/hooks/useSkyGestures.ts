@@ -5,7 +5,7 @@ import {
   type PanGesture,
   type PinchGesture,
 } from 'react-native-gesture-handler';
-import { Vector3 } from 'three';
+import { Vector2, Vector3 } from 'three';
 
 import { updateSettings } from '@/actions/settings';
 import { pauseTracking } from '@/actions/viewMode';
@@ -39,7 +39,8 @@ interface ScreenPoint {
 // Every gesture sets runOnJS: otherwise its callbacks run as worklets, away from the camera.
 
 const createPanGesture = (camera: Camera, viewport: Viewport): PanGesture => {
-  let lastPoint: ScreenPoint = { x: 0, y: 0 };
+  // Not a `let`: the worklets compiler gives each callback its own copy of a variable.
+  const lastPoint = new Vector2();
   const createStep = (point: ScreenPoint): DragStep => ({
     from: unprojectFromScreen(lastPoint.x, lastPoint.y, camera.fovDeg, viewport, new Vector3()),
     to: unprojectFromScreen(point.x, point.y, camera.fovDeg, viewport, new Vector3()),
@@ -50,16 +51,16 @@ const createPanGesture = (camera: Camera, viewport: Viewport): PanGesture => {
     .maxPointers(1)
     .minDistance(TAP_SLOP_PT)
     .onBegin(({ x, y }) => {
-      lastPoint = { x, y };
+      lastPoint.set(x, y);
       stopCameraInertia(camera);
     })
     .onUpdate(({ x, y }) => {
       if (camera.motion.mode === 'tracking') {
-        if (Math.hypot(x - lastPoint.x, y - lastPoint.y) < DELIBERATE_DRAG_PT) return;
+        if (lastPoint.distanceTo({ x, y }) < DELIBERATE_DRAG_PT) return;
         pauseTracking();
       }
       dragCamera(camera, createStep({ x, y }));
-      lastPoint = { x, y };
+      lastPoint.set(x, y);
     })
     .onEnd(({ velocityX, velocityY }, isCompleted) => {
       if (!isCompleted || camera.motion.mode !== 'manual') return;

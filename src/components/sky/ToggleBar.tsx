@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { toggleLayer, toggleNightMode } from '@/actions/settings';
 import { Icon, type IconName } from '@/components/Icon';
@@ -23,21 +23,15 @@ const LAYER_ICONS: Record<LayerName, IconName> = {
   horizon: 'image-filter-hdr',
 };
 
-interface BarItemProps extends Omit<TouchableProps, 'children'> {
+interface BarItemProps extends Omit<TouchableProps, 'children' | 'className'> {
   icon: IconName;
   name: string;
   isOn?: boolean;
 }
 
 /** An item that is on has a capsule around its icon, so the state needs no hue. */
-const BarItem = ({
-  icon,
-  name,
-  isOn = false,
-  className,
-  ...touchableProps
-}: BarItemProps): ReactElement => (
-  <Touchable className={`items-center gap-0.5 py-1 ${className}`} {...touchableProps}>
+const BarItem = ({ icon, name, isOn = false, ...touchableProps }: BarItemProps): ReactElement => (
+  <Touchable className="items-center gap-0.5 px-0.5 py-1" {...touchableProps}>
     <View
       className={`h-6 w-11 items-center justify-center rounded-full border ${isOn ? 'border-accent/40 bg-primary/40' : 'border-accent/0 bg-primary/0'}`}
     >
@@ -55,10 +49,7 @@ export const ToggleBar = ({ onCollapse }: { onCollapse: () => void }): ReactElem
   const scrollProps = useScrollProps();
   const layers = useSettingsStore((settings) => settings.layers);
   const isNightMode = useSettingsStore((settings) => settings.nightMode);
-  const { fontScale } = useWindowDimensions();
-  // Two rows of five fit a 360 pt screen at the normal text size. Otherwise one row scrolls.
-  const isSingleRow = useIsLandscape() || fontScale > 1;
-  const itemClassName = isSingleRow ? 'grow px-1.5' : 'w-1/5';
+  const isLandscape = useIsLandscape();
 
   const renderSwitch = (
     key: LayerName | 'nightMode',
@@ -72,39 +63,38 @@ export const ToggleBar = ({ onCollapse }: { onCollapse: () => void }): ReactElem
       aria-checked={isOn}
       aria-label={t(`switches.${key}.label`)}
       name={t(`switches.${key}.name`)}
-      className={itemClassName}
       icon={icon}
       isOn={isOn}
       onPress={onPress}
     />
   );
 
-  const items = (
-    <>
-      {LAYER_NAMES.map((name) =>
-        renderSwitch(name, LAYER_ICONS[name], layers[name], () => toggleLayer(storage, name)),
-      )}
-      {renderSwitch('nightMode', 'weather-night', isNightMode, () => toggleNightMode(storage))}
-      <BarItem
-        aria-expanded
-        aria-label={t('hideSwitches')}
-        name={t('hide')}
-        className={itemClassName}
-        icon="chevron-down"
-        onPress={onCollapse}
-      />
-    </>
-  );
+  const items = [
+    ...LAYER_NAMES.map((name) =>
+      renderSwitch(name, LAYER_ICONS[name], layers[name], () => toggleLayer(storage, name)),
+    ),
+    renderSwitch('nightMode', 'weather-night', isNightMode, () => toggleNightMode(storage)),
+    <BarItem
+      key="hide"
+      aria-expanded
+      aria-label={t('hideSwitches')}
+      name={t('hide')}
+      icon="chevron-down"
+      onPress={onCollapse}
+    />,
+  ];
+  const columnCount = isLandscape ? items.length : items.length / 2;
 
+  // Five columns fit a 360 pt screen. With larger text they widen, and the bar scrolls.
   return (
     <View className="overflow-hidden rounded-xl border border-hairline bg-surface/80 py-1">
-      {isSingleRow ? (
-        <ScrollView horizontal contentContainerClassName="grow" {...scrollProps}>
-          {items}
-        </ScrollView>
-      ) : (
-        <View className="flex-row flex-wrap">{items}</View>
-      )}
+      <ScrollView horizontal contentContainerClassName="grow px-0.5" {...scrollProps}>
+        {Array.from({ length: columnCount }, (_, columnIndex) => (
+          <View key={columnIndex} className="grow">
+            {items.filter((_item, itemIndex) => itemIndex % columnCount === columnIndex)}
+          </View>
+        ))}
+      </ScrollView>
     </View>
   );
 };
