@@ -8,22 +8,26 @@ const { DEG2RAD } = MathUtils;
 
 const GRAVITY_M_PER_S2 = 9.81;
 /** iOS delivers the raw gyroscope; Android has already removed most of the bias. */
-const BIAS_PRIOR_SIGMA_DEG_PER_S: Record<SensorPlatform, number> = { ios: 3, android: 0.5 };
+const BIAS_PRIOR_SIGMA_DEG_PER_S: Record<SensorPlatform, number> = { ios: 3, android: 0.25 };
 /** The bias drifts as the phone warms up. */
 const BIAS_DRIFT_DEG_PER_S_PER_ROOT_S = 0.003;
 /** Gyroscope noise and timestamp errors. */
-const ATTITUDE_NOISE_DEG_PER_ROOT_S = 0.1;
-/** Scale and axis errors add attitude noise in proportion to the rate. */
-const RATE_NOISE_ROOT_S = 0.005;
+const HEADING_DRIFT_DEG_PER_ROOT_S = 0.1;
+/** Larger, so that the accelerometer's own offset is not mistaken for gyroscope bias. */
+const TILT_DRIFT_DEG_PER_ROOT_S = 0.15;
 /** The rate between two samples is uncertain by this fraction of their difference. */
 const INTERPOLATION_ERROR_FRACTION = 0.2;
 /** One accelerometer sample from a moving hand gives the vertical to about this angle. */
 const INITIAL_TILT_SIGMA_DEG = 10;
 const INITIAL_VELOCITY_SIGMA_M_PER_S = 0.3;
 /** A hand moves back and forth, so zero is a weak measurement of its velocity. */
-const VELOCITY_NOISE_M_PER_S_ROOT_S = 0.2;
+const VELOCITY_NOISE_M_PER_S_ROOT_S = 0.5;
 
-const ATTITUDE_STATES = [STATE.tiltEast, STATE.tiltNorth, STATE.heading];
+const ATTITUDE_AXES = [
+  { state: STATE.tiltEast, driftDegPerRootS: TILT_DRIFT_DEG_PER_ROOT_S },
+  { state: STATE.tiltNorth, driftDegPerRootS: TILT_DRIFT_DEG_PER_ROOT_S },
+  { state: STATE.heading, driftDegPerRootS: HEADING_DRIFT_DEG_PER_ROOT_S },
+];
 const BIAS_AXES = [
   { state: STATE.biasX, deviceAxis: new Vector3(1, 0, 0) },
   { state: STATE.biasY, deviceAxis: new Vector3(0, 1, 0) },
@@ -51,7 +55,11 @@ export class AttitudeFilter {
     return Math.sqrt(this.covariance.getVariance(STATE.heading));
   }
 
-  addBiasUncertainty(sigmaDegPerS: number): void {
+  addHeadingUncertainty(sigmaRad: number): void {
+    this.covariance.addVariance(STATE.heading, sigmaRad ** 2);
+  }
+
+  private addBiasUncertainty(sigmaDegPerS: number): void {
     for (const { state } of BIAS_AXES) {
       this.covariance.addVariance(state, (sigmaDegPerS * DEG2RAD) ** 2);
     }
@@ -70,9 +78,14 @@ export class AttitudeFilter {
     this.resetHeading(0, Math.PI);
   }
 
-  /** Turns the attitude counterclockwise about the vertical, and forgets earlier headings. */
-  resetHeading(errorRad: number, sigmaRad: number): void {
+  /** Subtracts `errorRad` from every estimated azimuth. */
+  turnHeading(errorRad: number): void {
     rotateInHorizontalFrame(this.deviceToHorizontal, Z_AXIS, errorRad);
+  }
+
+  /** Turns the heading, and discards what earlier measurements said about it. */
+  resetHeading(errorRad: number, sigmaRad: number): void {
+    this.turnHeading(errorRad);
     this.covariance.resetState(STATE.heading, sigmaRad ** 2);
   }
 
@@ -101,11 +114,11 @@ export class AttitudeFilter {
     }
     this.addBiasUncertainty(BIAS_DRIFT_DEG_PER_S_PER_ROOT_S * Math.sqrt(elapsedS));
 
-    const attitudeVariance =
-      (ATTITUDE_NOISE_DEG_PER_ROOT_S * DEG2RAD) ** 2 * elapsedS +
-      RATE_NOISE_ROOT_S ** 2 * rateRadPerS.lengthSq() * elapsedS +
-      (INTERPOLATION_ERROR_FRACTION * rateChange * elapsedS) ** 2;
-    for (const state of ATTITUDE_STATES) covariance.addVariance(state, attitudeVariance);
+    const interpolationVariance = (INTERPOLATION_ERROR_FRACTION * rateChange * elapsedS) ** 2;
+    for (const { state, driftDegPerRootS } of ATTITUDE_AXES) {
+      const driftVariance = (driftDegPerRootS * DEG2RAD) ** 2 * elapsedS;
+      covariance.addVariance(state, interpolationVariance + driftVariance);
+    }
   }
 
   /** Corrects the tilt: an error in it leaks gravity into the velocity, which then grows. */

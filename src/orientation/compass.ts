@@ -1,5 +1,6 @@
-import { MathUtils, Quaternion, Vector3 } from 'three';
+import { MathUtils, type Vector3 } from 'three';
 
+import { AlignedCompass } from './alignedCompass';
 import type { AttitudeFilter } from './attitudeFilter';
 import { FieldMonitor } from './fieldMonitor';
 import { computeLowPassWeight } from './lowPass';
@@ -9,97 +10,101 @@ import { computeAzimuthRad, wrapAngleRad } from './rotation';
 const { DEG2RAD } = MathUtils;
 
 /** Far above the sensor's noise, because compass errors last for seconds. */
-const HEADING_NOISE_DEG_ROOT_S = 8;
-/** The disturbance at which a sample has half its weight. */
-const DISTURBANCE_SCALE_UT = 3;
-/** The disagreement with a settled heading at which a sample has half its weight. */
-const INNOVATION_SCALE_DEG = 15;
+export const HEADING_NOISE_DEG_ROOT_S = 12;
+/** Compass errors change with the rate of turn. Heading noise keeps them out of the bias. */
+const TURN_NOISE_ROOT_S = 0.025;
 /** A plausible field that disagrees this much for this long shows that the heading is wrong. */
-const RECOVERY_ANGLE_DEG = 40;
+const RECOVERY_ANGLE_DEG = 30;
 const RECOVERY_DURATION_S = 3;
-/** A change this large between two samples is a recalibration by the operating system. */
-const RECALIBRATION_STEP_UT = 15;
-/** Averages sensor noise out of the offset that an alignment measures. */
-const MEAN_ERROR_TIME_CONSTANT_S = 0.3;
+/** Until then such samples are outliers, unless the heading is this uncertain anyway. */
+const OUTLIER_SIGMAS = 3;
 /** With no gyroscope the heading follows the compass, trading noise against lag. */
 const DIRECT_HEADING_TIME_CONSTANT_S = 0.25;
 const DIRECT_HEADING_SIGMA_DEG = 4;
-/** How well a user aims the reticle. */
-const ALIGNMENT_SIGMA_DEG = 1;
-
-interface Alignment {
-  /** True azimuth of the measured field. It replaces the model's declination. */
-  fieldAzimuthRad: number;
-  deviceToHorizontal: Quaternion;
-}
 
 /** Corrects the filter's heading with the magnetometer, as far as the field can be trusted. */
 export class Compass {
   readonly fieldMonitor = new FieldMonitor();
-  /** False until the first field after a restart. */
-  hasHeading = false;
+  readonly alignment: AlignedCompass;
+  /** Time since the heading was last set from a single sample. */
+  headingAgeS = 0;
 
-  private alignment: Alignment | null = null;
+  private hasHeading = false;
   private declinationRad = 0;
   private disagreementS = 0;
-  private readonly previousFieldUt = new Vector3();
-  private readonly meanFieldUt = new Vector3();
 
-  constructor(private readonly filter: AttitudeFilter) {}
-
-  isAligned(): boolean {
-    return this.alignment !== null;
+  constructor(private readonly filter: AttitudeFilter) {
+    this.alignment = new AlignedCompass(filter);
   }
 
   setModel(model: MagneticModel | null): void {
     const declinationRad = (model?.declinationDeg ?? 0) * DEG2RAD;
-    if (Math.abs(declinationRad - this.declinationRad) > DEG2RAD && !this.alignment)
-      this.hasHeading = false;
+    if (!this.alignment.isAligned) this.filter.turnHeading(this.declinationRad - declinationRad);
     this.declinationRad = declinationRad;
     this.fieldMonitor.model = model;
   }
 
-  /** Removes `errorRad`, the displayed minus the true azimuth, from the heading and the compass. */
-  alignHeading(errorRad: number): void {
-    this.filter.resetHeading(errorRad, ALIGNMENT_SIGMA_DEG * DEG2RAD);
-    this.alignment = {
-      fieldAzimuthRad: computeAzimuthRad(this.meanFieldUt) - errorRad,
-      deviceToHorizontal: this.filter.deviceToHorizontal.clone(),
-    };
+  /** Makes the next field set the heading. */
+  restartHeading(): void {
+    this.hasHeading = false;
+    this.alignment.restartHeading();
   }
 
   clearAlignment(): void {
-    this.alignment = null;
-    this.hasHeading = false;
+    this.alignment.isAligned = false;
+    this.restartHeading();
   }
 
   /** `fieldUt` is in the estimated horizontal frame. */
   addField(fieldUt: Vector3, elapsedS: number, hasGyroscope: boolean): void {
-    const { filter, fieldMonitor } = this;
-    const errorRad = wrapAngleRad(
-      computeAzimuthRad(fieldUt) - (this.alignment?.fieldAzimuthRad ?? this.declinationRad),
-    );
-    const isStep = fieldUt.distanceTo(this.previousFieldUt) > RECALIBRATION_STEP_UT;
-    this.previousFieldUt.copy(fieldUt);
-    this.meanFieldUt.lerp(fieldUt, computeLowPassWeight(elapsedS, MEAN_ERROR_TIME_CONSTANT_S));
-    fieldMonitor.addField(fieldUt, this.hasHeading && !isStep ? elapsedS : Infinity);
-    const isDisagreeing =
-      fieldMonitor.modelDeviationUt === 0 && Math.abs(errorRad) > RECOVERY_ANGLE_DEG * DEG2RAD;
-    this.disagreementS = isDisagreeing ? this.disagreementS + elapsedS : 0;
-    const variance =
-      ((HEADING_NOISE_DEG_ROOT_S * DEG2RAD) ** 2 / elapsedS) *
-      (1 + (fieldMonitor.disturbanceUt / DISTURBANCE_SCALE_UT) ** 4);
+    const { alignment, filter } = this;
+    this.fieldMonitor.addField(fieldUt, this.hasHeading ? elapsedS : Infinity);
+    alignment.addField(fieldUt, elapsedS);
+    this.headingAgeS += elapsedS;
+    const expectedAzimuthRad = alignment.isAligned
+      ? alignment.getReferenceAzimuthRad()
+      : this.declinationRad;
+    const errorRad = wrapAngleRad(computeAzimuthRad(fieldUt) - expectedAzimuthRad);
 
-    if (!this.hasHeading || this.disagreementS > RECOVERY_DURATION_S) {
-      filter.resetHeading(errorRad, Math.min(Math.PI, Math.sqrt(variance)));
-      this.hasHeading = true;
-    } else if (hasGyroscope) {
-      const expectedErrorSq =
-        (INNOVATION_SCALE_DEG * DEG2RAD) ** 2 + 9 * filter.getHeadingSigmaRad() ** 2;
-      filter.observeHeading(errorRad, variance * (1 + errorRad ** 2 / expectedErrorSq));
-    } else {
+    if (!this.hasHeading) {
+      this.initializeHeading(errorRad, elapsedS);
+    } else if (!hasGyroscope) {
       const weight = computeLowPassWeight(elapsedS, DIRECT_HEADING_TIME_CONSTANT_S);
       filter.resetHeading(errorRad * weight, DIRECT_HEADING_SIGMA_DEG * DEG2RAD);
+    } else if (alignment.isAligned) {
+      alignment.correctHeading(errorRad, elapsedS);
+    } else {
+      this.correctHeading(errorRad, elapsedS);
+    }
+  }
+
+  private computeVariance(elapsedS: number): number {
+    return (HEADING_NOISE_DEG_ROOT_S * DEG2RAD) ** 2 / (elapsedS * this.fieldMonitor.getWeight());
+  }
+
+  private initializeHeading(errorRad: number, elapsedS: number): void {
+    const sigmaRad = Math.min(Math.PI, Math.sqrt(this.computeVariance(elapsedS)));
+    this.filter.resetHeading(errorRad, sigmaRad);
+    this.hasHeading = true;
+    this.headingAgeS = 0;
+    this.disagreementS = 0;
+  }
+
+  private correctHeading(errorRad: number, elapsedS: number): void {
+    const { filter } = this;
+    const turnRateRadPerS = filter.rateRadPerS.length();
+    filter.addHeadingUncertainty(TURN_NOISE_ROOT_S * turnRateRadPerS * Math.sqrt(elapsedS));
+
+    const isDisagreeing = Math.abs(errorRad) > RECOVERY_ANGLE_DEG * DEG2RAD;
+    const isHeadingSuspect = isDisagreeing && this.fieldMonitor.isPlausible();
+    this.disagreementS = isHeadingSuspect ? this.disagreementS + elapsedS : 0;
+    if (this.disagreementS > RECOVERY_DURATION_S) {
+      this.initializeHeading(errorRad, elapsedS);
+    } else if (
+      !isDisagreeing ||
+      Math.abs(errorRad) < OUTLIER_SIGMAS * filter.getHeadingSigmaRad()
+    ) {
+      filter.observeHeading(errorRad, this.computeVariance(elapsedS));
     }
   }
 }

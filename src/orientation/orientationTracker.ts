@@ -3,18 +3,12 @@ import { MathUtils, Quaternion } from 'three';
 import { convertVectorToHorizontal, type HorizontalCoordinates } from '@/astronomy/frames';
 import type { Smoothing } from '@/types/settings';
 
-import { CalibrationMonitor } from './calibrationMonitor';
 import { DisplaySmoother } from './displaySmoother';
 import { computeLowPassWeight } from './lowPass';
 import type { MagneticModel } from './magneticModel';
-import { computeAzimuthRad, rotateInDeviceFrame, Z_AXIS } from './rotation';
+import { rotateInDeviceFrame, Z_AXIS } from './rotation';
 import { SensorFusion } from './sensorFusion';
-import {
-  MAX_SAMPLE_INTERVAL_S,
-  type ScreenRotationDeg,
-  type SensorPlatform,
-  type SensorSample,
-} from './sensorSample';
+import { type ScreenRotationDeg, type SensorPlatform, type SensorSample } from './sensorSample';
 
 /** Samples arrive unevenly, so a frame can be more than one interval after the latest. */
 const MAX_EXTRAPOLATION_INTERVALS = 2;
@@ -26,7 +20,7 @@ const REST_TIME_CONSTANT_S = 0.3;
 /** Gravity gives the altitude to about 1°, so a larger difference means the wrong object. */
 const MAX_ALIGNMENT_ALTITUDE_ERROR_DEG = 15;
 /** The constant part of a phone compass's error, which the filter cannot observe. */
-const COMPASS_OFFSET_SIGMA_DEG = 8;
+export const COMPASS_OFFSET_SIGMA_DEG = 8;
 
 const estimate = new Quaternion();
 
@@ -35,7 +29,6 @@ export class OrientationTracker {
   private readonly fusion: SensorFusion;
   private readonly smoother = new DisplaySmoother();
   private readonly trailingAttitude = new Quaternion();
-  private calibrationMonitor = new CalibrationMonitor();
   private screenRotationDeg: ScreenRotationDeg = 0;
   private previousFrameTimeMs = -Infinity;
   /** The time of the latest frame on the sensors' clock. */
@@ -59,28 +52,19 @@ export class OrientationTracker {
   }
 
   addSample(sample: SensorSample): void {
-    const { fusion } = this;
-    const previousTimestampS = fusion.attitudeTimestampS;
-    fusion.addSample(sample);
-    const elapsedS = fusion.attitudeTimestampS - previousTimestampS;
-    if (elapsedS > 0 && elapsedS <= MAX_SAMPLE_INTERVAL_S) {
-      const { intensityErrorFraction } = fusion.compass.fieldMonitor;
-      const headingSigmaDeg = MathUtils.radToDeg(fusion.filter.getHeadingSigmaRad());
-      this.calibrationMonitor.addAccuracy(headingSigmaDeg, intensityErrorFraction, elapsedS);
-    }
+    this.fusion.addSample(sample);
   }
 
   /** Call when the samples stop. The gyroscope bias and the compass offset are kept. */
   suspendTracking(): void {
     this.fusion.restartTracking();
-    this.calibrationMonitor = new CalibrationMonitor();
     this.previousFrameTimeMs = -Infinity;
   }
 
   /** Writes the smoothed view attitude. Returns false, and writes nothing, until there is one. */
   advanceView(frameTimeMs: number, viewToHorizontal: Quaternion): boolean {
     const { fusion, smoother } = this;
-    if (!fusion.hasAttitude) return false;
+    if (fusion.phase !== 'tracking') return false;
     const elapsedS = (frameTimeMs - this.previousFrameTimeMs) / 1000;
     this.previousFrameTimeMs = frameTimeMs;
     if (elapsedS >= 0 && elapsedS <= MAX_FRAME_INTERVAL_S) this.advanceDisplay(elapsedS);
@@ -104,11 +88,11 @@ export class OrientationTracker {
   }
 
   needsCalibration(): boolean {
-    return this.calibrationMonitor.needsCalibration;
+    return this.fusion.calibrationMonitor.needsCalibration;
   }
 
   isAligned(): boolean {
-    return this.fusion.compass.isAligned();
+    return this.fusion.compass.alignment.isAligned;
   }
 
   /**
@@ -116,12 +100,12 @@ export class OrientationTracker {
    * changes nothing, if the phone's altitude shows that it is not aimed at `target`.
    */
   alignTo(target: HorizontalCoordinates): boolean {
-    const { filter, compass, hasAttitude } = this.fusion;
+    const { filter, compass, phase } = this.fusion;
     const aimDirection = Z_AXIS.clone().negate().applyQuaternion(filter.deviceToHorizontal);
     const aim = convertVectorToHorizontal(aimDirection);
     const altitudeErrorDeg = Math.abs(aim.altitudeDeg - target.altitudeDeg);
-    if (!hasAttitude || altitudeErrorDeg > MAX_ALIGNMENT_ALTITUDE_ERROR_DEG) return false;
-    compass.alignHeading(MathUtils.degToRad(aim.azimuthDeg - target.azimuthDeg));
+    if (phase !== 'tracking' || altitudeErrorDeg > MAX_ALIGNMENT_ALTITUDE_ERROR_DEG) return false;
+    compass.alignment.alignHeading(MathUtils.degToRad(aim.azimuthDeg - target.azimuthDeg));
     return true;
   }
 
@@ -142,7 +126,7 @@ export class OrientationTracker {
     this.frameTimestampS = MathUtils.clamp(
       this.frameTimestampS + elapsedS,
       fusion.attitudeTimestampS,
-      fusion.attitudeTimestampS + MAX_EXTRAPOLATION_INTERVALS * fusion.attitudeIntervalS,
+      fusion.attitudeTimestampS + MAX_EXTRAPOLATION_INTERVALS * fusion.gyroscopeIntervalS,
     );
     fusion.extrapolateAttitude(this.frameTimestampS, estimate);
     smoother.advanceAttitude(estimate, fusion.filter.rateRadPerS, elapsedS);

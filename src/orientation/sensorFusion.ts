@@ -1,9 +1,11 @@
-import { Quaternion, Vector3 } from 'three';
+import { MathUtils, Quaternion, Vector3 } from 'three';
 
 import { AttitudeFilter } from './attitudeFilter';
+import { CalibrationMonitor } from './calibrationMonitor';
 import { Compass } from './compass';
 import { computeLowPassWeight } from './lowPass';
 import { rotateInDeviceFrame } from './rotation';
+import { NOMINAL_INTERVAL_S, SampleTimeline } from './sampleTimeline';
 import {
   ACCELEROMETER_SIGNS,
   isValidSample,
@@ -15,32 +17,32 @@ import {
 
 /** A magnetometer sample describes the field this long before its timestamp. */
 const MAGNETOMETER_LATENCY_S = 0.025;
-/** Stands in for the interval before a sensor's first sample. */
-const NOMINAL_INTERVAL_S = 1 / 60;
 /** With no gyroscope the tilt follows the accelerometer, trading noise against lag. */
 const DIRECT_TILT_TIME_CONSTANT_S = 0.12;
 
-const createTimestamps = (): Record<SensorKind, number> => ({
-  gyroscope: -Infinity,
-  accelerometer: -Infinity,
-  magnetometer: -Infinity,
+const createTimelines = (): Record<SensorKind, SampleTimeline> => ({
+  gyroscope: new SampleTimeline(),
+  accelerometer: new SampleTimeline(),
+  magnetometer: new SampleTimeline(),
 });
 
-const reading = new Vector3();
+const sampleVector = new Vector3();
 const attitudeAtSample = new Quaternion();
 
 /** Validates raw samples, detects gaps, and passes each sample to the filter or the compass. */
 export class SensorFusion {
   readonly filter: AttitudeFilter;
   readonly compass: Compass;
-  /** False until the first accelerometer sample after a restart. */
-  hasAttitude = false;
+  calibrationMonitor = new CalibrationMonitor();
+  /** If no field arrives in time, `tracking` begins with an arbitrary heading. */
+  phase: 'awaitingGravity' | 'awaitingField' | 'tracking' = 'awaitingGravity';
   /** The sensor time that the filter's attitude refers to. */
   attitudeTimestampS = 0;
-  /** The interval between the last two attitudes. */
-  attitudeIntervalS = NOMINAL_INTERVAL_S;
+  gyroscopeIntervalS = NOMINAL_INTERVAL_S;
 
-  private timestampsS = createTimestamps();
+  private timelines = createTimelines();
+  private startTimestampS = 0;
+  private hasReceivedField = false;
 
   constructor(private readonly platform: SensorPlatform) {
     this.filter = new AttitudeFilter(platform);
@@ -49,30 +51,25 @@ export class SensorFusion {
 
   /** Discards the attitude, because the phone may have turned unobserved. The bias is kept. */
   restartTracking(): void {
-    const hasCompass = this.timestampsS.magnetometer > -Infinity;
-    if (this.hasAttitude && !hasCompass) this.compass.clearAlignment();
-    this.compass.hasHeading = false;
-    this.hasAttitude = false;
-    this.timestampsS = createTimestamps();
+    if (!this.hasReceivedField) this.compass.clearAlignment();
+    this.compass.restartHeading();
+    this.calibrationMonitor = new CalibrationMonitor();
+    this.timelines = createTimelines();
+    this.phase = 'awaitingGravity';
   }
 
   addSample(sample: SensorSample): void {
     if (!isValidSample(sample)) return;
     const { kind, timestampS } = sample;
-    let elapsedS = timestampS - this.timestampsS[kind];
-    // A large step backward also restarts, so that one wrong timestamp cannot block later samples.
-    if (Math.abs(elapsedS) > MAX_SAMPLE_INTERVAL_S) {
-      if (Number.isFinite(elapsedS) && kind !== 'magnetometer') this.restartTracking();
-      elapsedS = NOMINAL_INTERVAL_S;
-    }
-    if (elapsedS <= 0) return;
-    this.timestampsS[kind] = timestampS;
+    const elapsedS = this.timelines[kind].addTimestamp(timestampS);
+    if (elapsedS === 'gap' && kind !== 'magnetometer') this.restartTracking();
+    if (typeof elapsedS !== 'number') return;
+    if (this.phase === 'awaitingGravity' && kind !== 'accelerometer') return;
 
-    reading.set(sample.x, sample.y, sample.z);
-    if (kind === 'accelerometer') this.addAcceleration(timestampS, elapsedS);
-    else if (!this.hasAttitude) return;
-    else if (kind === 'gyroscope') this.addRate(timestampS, elapsedS);
-    else this.addField(timestampS, elapsedS);
+    sampleVector.copy(sample);
+    if (kind === 'gyroscope') this.addRate(sampleVector, timestampS, elapsedS);
+    else if (kind === 'accelerometer') this.addAcceleration(sampleVector, timestampS, elapsedS);
+    else this.addField(sampleVector, timestampS, elapsedS);
   }
 
   /** Writes the attitude at `timestampS`, assuming that the latest rate holds. */
@@ -84,36 +81,40 @@ export class SensorFusion {
     );
   }
 
-  private hasGyroscope(timestampS: number): boolean {
-    return timestampS - this.timestampsS.gyroscope <= MAX_SAMPLE_INTERVAL_S;
-  }
-
-  private addRate(timestampS: number, elapsedS: number): void {
-    this.filter.integrateRate(reading, elapsedS);
+  private addRate(rateRadPerS: Vector3, timestampS: number, elapsedS: number): void {
+    this.filter.integrateRate(rateRadPerS, elapsedS);
     this.attitudeTimestampS = timestampS;
-    this.attitudeIntervalS = elapsedS;
+    this.gyroscopeIntervalS = elapsedS;
   }
 
-  private addAcceleration(timestampS: number, elapsedS: number): void {
+  private addAcceleration(accelerationG: Vector3, timestampS: number, elapsedS: number): void {
     const { filter } = this;
-    reading.multiplyScalar(ACCELEROMETER_SIGNS[this.platform]);
-    if (!this.hasAttitude) {
-      filter.resetAttitude(reading);
-      this.hasAttitude = true;
+    accelerationG.multiplyScalar(ACCELEROMETER_SIGNS[this.platform]);
+    if (this.phase === 'awaitingGravity') {
+      filter.resetAttitude(accelerationG);
+      this.phase = 'awaitingField';
+      this.startTimestampS = timestampS;
       this.attitudeTimestampS = timestampS;
-    } else if (this.hasGyroscope(timestampS)) {
-      filter.observeAcceleration(reading, elapsedS);
+    } else if (this.timelines.gyroscope.isActiveAt(timestampS)) {
+      filter.observeAcceleration(accelerationG, elapsedS);
     } else {
+      const weight = computeLowPassWeight(elapsedS, DIRECT_TILT_TIME_CONSTANT_S);
+      filter.turnTowardLevel(accelerationG, weight);
       filter.rateRadPerS.set(0, 0, 0);
-      filter.turnTowardLevel(reading, computeLowPassWeight(elapsedS, DIRECT_TILT_TIME_CONSTANT_S));
       this.attitudeTimestampS = timestampS;
     }
+
+    if (timestampS - this.startTimestampS > MAX_SAMPLE_INTERVAL_S) this.phase = 'tracking';
+    const headingSigmaDeg = MathUtils.radToDeg(filter.getHeadingSigmaRad());
+    this.calibrationMonitor.addAccuracy(this.compass, headingSigmaDeg, elapsedS);
   }
 
-  private addField(timestampS: number, elapsedS: number): void {
+  private addField(fieldUt: Vector3, timestampS: number, elapsedS: number): void {
     if (Math.abs(timestampS - this.attitudeTimestampS) > MAX_SAMPLE_INTERVAL_S) return;
     this.extrapolateAttitude(timestampS - MAGNETOMETER_LATENCY_S, attitudeAtSample);
-    reading.applyQuaternion(attitudeAtSample);
-    this.compass.addField(reading, elapsedS, this.hasGyroscope(timestampS));
+    const hasGyroscope = this.timelines.gyroscope.isActiveAt(timestampS);
+    this.compass.addField(fieldUt.applyQuaternion(attitudeAtSample), elapsedS, hasGyroscope);
+    this.hasReceivedField = true;
+    this.phase = 'tracking';
   }
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { startAlignment } from '@/actions/alignment';
+import { clearAlignment, startAlignment } from '@/actions/alignment';
 import { closeSheet, openSheet } from '@/actions/sheets';
 import { getObjectKey } from '@/catalog/skyObjects';
 import { Button } from '@/components/Button';
@@ -11,6 +11,7 @@ import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import { useAlignmentTargets } from '@/hooks/useAlignmentTargets';
 import { useServices } from '@/hooks/useServices';
+import type { OrientationTracker } from '@/orientation/orientationTracker';
 import { selectCanAlign, useTrackingStore } from '@/stores/tracking.store';
 
 import { BrightObjectRow } from './BrightObjectRow';
@@ -48,14 +49,22 @@ const AlignmentTargetList = (): ReactElement => {
 };
 
 /** The first step of Align: the user picks an object. */
-export const AlignSheet = (): ReactElement => {
+export const AlignSheet = ({ tracker }: { tracker: OrientationTracker }): ReactElement => {
   const { t } = useTranslation('sensors');
+  const isAligned = useTrackingStore((state) => state.alignmentStatus === 'aligned');
   return (
     <Sheet
       title={t('align.action')}
       subtitle={t('align.subtitle')}
       onClosed={() => closeSheet('align')}
     >
+      {isAligned && (
+        <Button
+          variant="secondary"
+          label={t('align.clear')}
+          onPress={() => clearAlignment(tracker)}
+        />
+      )}
       <AlignmentTargetList />
     </Sheet>
   );

@@ -10,7 +10,7 @@ export const AlignedChip = ({ onClear }: { onClear: () => void }): ReactElement 
   const { t } = useTranslation('sensors');
   return (
     <Touchable
-      aria-label={t('align.clear')}
+      aria-label={t('align.clearChip')}
       className="justify-center self-center"
       onPress={onClear}
     >
