@@ -2,9 +2,10 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
 import sharp from 'sharp';
-import { DataTexture, LinearFilter, type Texture } from 'three';
+import type { Texture } from 'three';
 
 import { type SkyTextures, TEXTURE_NAMES, type TextureName } from '@/rendering/types';
+import { createFileTexture } from '@/services/adapters/createFileTexture';
 
 import { ASSETS_DIRECTORY } from '../nodeAssets';
 
@@ -15,12 +16,7 @@ export const loadFileTexture = async (name: TextureName): Promise<Texture> => {
   const fileName = readdirSync(TEXTURE_DIRECTORY).find((entry) => path.parse(entry).name === name);
   const filePath = path.join(TEXTURE_DIRECTORY, fileName ?? name);
   const { width, height } = await sharp(filePath).metadata();
-  const texture = new DataTexture({ localUri: `file://${filePath}` } as never, width, height);
-  return Object.assign(texture, {
-    minFilter: LinearFilter,
-    magFilter: LinearFilter,
-    needsUpdate: true,
-  });
+  return createFileTexture(`file://${filePath}`, width, height);
 };
 
 export const createFileTextures = async (): Promise<SkyTextures> =>

@@ -1,4 +1,4 @@
-import type { Vector3 } from 'three';
+import { MathUtils, type Vector3 } from 'three';
 
 import { computeFixedDirection } from '@/astronomy/objectPosition';
 import type { Body, SkyObject } from '@/types/catalog';
@@ -14,8 +14,8 @@ import {
 } from './skyView';
 import { computeStarRadiusPt } from './starAppearance';
 
-const MIN_MARKER_RADIUS_PT = 16;
-const MARKER_GAP_PT = 6;
+const MIN_MARKER_RADIUS_PT = 10;
+const MARKER_GAP_PT = 5;
 
 const getDrawnBody = ({ id }: Body, view: SkyView): DrawnBody =>
   view.bodies.find(({ body }) => body.id === id)!;
@@ -34,7 +34,7 @@ export const computeDrawnDirection = (
         view.camera,
       );
 
-/** Returns the radius of the dot, disc or symbol of `object`, which is drawn at `direction`. */
+/** Returns the radius of the dot, disc, symbol or lines of `object`, which is drawn at `direction`. */
 export const computeDrawnRadiusPt = (
   object: SkyObject,
   direction: Vector3,
@@ -49,7 +49,7 @@ export const computeDrawnRadiusPt = (
       return computeSymbolRadiusPt(object, computePointsPerRadian(direction, view.camera));
     case 'constellation':
     case 'asterism':
-      return 0;
+      return MathUtils.degToRad(object.radiusDeg) * computePointsPerRadian(direction, view.camera);
   }
 };
 

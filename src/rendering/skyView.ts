@@ -14,11 +14,7 @@ export enum ReferenceFrame {
   J2000,
   EquatorOfDate,
   Horizontal,
-  View,
 }
-
-/** The frames that stay fixed while the view turns. */
-export type AnchorFrame = Exclude<ReferenceFrame, ReferenceFrame.View>;
 
 export interface DrawnBody {
   body: Body;
@@ -66,7 +62,7 @@ const viewDirection = new Vector3();
 /** Converts `direction` in place to the horizontal frame, with refraction if it is celestial. */
 export const convertToHorizontal = (
   direction: Vector3,
-  frame: AnchorFrame,
+  frame: ReferenceFrame,
   camera: SkyCamera,
 ): Vector3 => {
   if (frame === ReferenceFrame.Horizontal) return direction;

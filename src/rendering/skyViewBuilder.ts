@@ -36,6 +36,8 @@ const DEEP_ECLIPSE_RATIO = 0.12;
 const TOTALITY_SUN_ALTITUDE_DEG = -6;
 /** The Milky Way and deep-sky objects start to show at this limiting magnitude. */
 const DARKNESS_ONSET_MAGNITUDE = 4.5;
+/** A disc farther than this outside the view cannot be seen, so its neighbors are not checked. */
+const DISC_MARGIN_RAD = 0.1;
 
 export type SkyViewBuilder = (
   frame: SkyFrame,
@@ -93,13 +95,16 @@ export const createSkyViewBuilder = (catalog: Catalog): SkyViewBuilder => {
     }));
     return discs.map((disc, index) => {
       const direction = convertToHorizontal(disc.direction.clone(), ReferenceFrame.J2000, camera);
-      const starDirections = disc.bodyId === 'moon' ? brightStarDirections : [];
+      const isNearView =
+        direction.angleTo(camera.centerDirection) < camera.viewRadiusRad + DISC_MARGIN_RAD;
+      const otherDiscs = isNearView ? discs : [];
+      const starDirections = isNearView && disc.bodyId === 'moon' ? brightStarDirections : [];
       const pointsPerRadian = computePointsPerRadian(direction, camera);
       return {
         body: catalog.bodies[index]!,
         state: bodyStates[index]!,
         direction,
-        radiusPt: computeDiscRadiusPt(disc, discs, starDirections, pointsPerRadian),
+        radiusPt: computeDiscRadiusPt(disc, otherDiscs, starDirections, pointsPerRadian),
       };
     });
   };

@@ -15,8 +15,8 @@ const SCREEN_MIN_RADII_PT: Record<BodyId, number> = {
   mars: 6,
   jupiter: 6,
   saturn: 6,
-  uranus: 4,
-  neptune: 4,
+  uranus: 2,
+  neptune: 2,
 };
 
 /** Two enlarged discs together span at most this share of their separation. */

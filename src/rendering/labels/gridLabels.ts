@@ -3,7 +3,7 @@ import { MathUtils, type Vector3 } from 'three';
 import { convertVectorToEquatorial, DEG_PER_RA_HOUR } from '@/astronomy/frames';
 
 import { createSphericalDirection, GRID } from '../grid';
-import { type AnchorFrame, ReferenceFrame } from '../skyView';
+import { ReferenceFrame } from '../skyView';
 import { createLabel, type Label } from './label';
 import { LABEL_STYLES, type LabelStyle } from './labelStyles';
 
@@ -26,7 +26,7 @@ const snapToStep = (valueDeg: number, stepDeg: number, currentDeg: number): numb
 
 /** The values stand along the parallel and the meridian that are nearest to the view's center. */
 const createGridLabelSource = (
-  frame: AnchorFrame,
+  frame: ReferenceFrame,
   style: LabelStyle,
   formatLongitude: (longitudeDeg: number) => string,
 ): GridLabelSource => {

@@ -9,26 +9,35 @@ import {
   computeMarkerRadiusPt,
   hasMarker,
 } from '../objectAppearance';
-import { type AnchorFrame, convertToHorizontal, projectHorizontal, type SkyView } from '../skyView';
+import {
+  convertToHorizontal,
+  projectHorizontal,
+  type ReferenceFrame,
+  type SkyView,
+} from '../skyView';
 import type { LabelStyle } from './labelStyles';
 import { type ShapedText, shapeText } from './textShaping';
 
 const CAPITALS_SPACING_EM = 0.12;
 const TEXT_SPACING_EM = 0.015;
+/** The name of a small constellation stands beside it, and that of a large one within it. */
+const MAX_REGION_CLEARANCE_PT = 18;
+/** A selected object is often centered, where its label must clear the reticle. */
+const MIN_SELECTION_CLEARANCE_PT = 21;
 
 export interface Label {
   text: string;
   style: LabelStyle;
   /** What a tap on the label selects. */
   object: SkyObject | null;
-  frame: AnchorFrame;
+  frame: ReferenceFrame;
   /** Unit vector in `frame`. */
   anchor: Vector3;
   /** Filled in when the label is first shown. */
   shapedText: ShapedText | null;
   /** This and the next two are set by `locateLabel`. */
   screenPosition: Vector2;
-  /** Radius of what is drawn at the anchor. */
+  /** The label keeps this far from its anchor. */
   clearancePt: number;
   isBelowHorizon: boolean;
 }
@@ -36,7 +45,7 @@ export interface Label {
 export const createLabel = (
   text: string,
   style: LabelStyle,
-  frame: AnchorFrame,
+  frame: ReferenceFrame,
   anchor: Vector3,
   object: SkyObject | null = null,
 ): Label => ({
@@ -58,6 +67,13 @@ export const getShapedText = (label: Label): ShapedText =>
 
 const direction = new Vector3();
 
+const computeClearancePt = (object: SkyObject, drawnDirection: Vector3, view: SkyView): number => {
+  const radiusPt = computeDrawnRadiusPt(object, drawnDirection, view);
+  if (!hasMarker(object)) return Math.min(radiusPt, MAX_REGION_CLEARANCE_PT);
+  if (object !== view.state.selectedObject) return radiusPt;
+  return Math.max(computeMarkerRadiusPt(radiusPt), MIN_SELECTION_CLEARANCE_PT);
+};
+
 /** Updates the members of `label` that depend on `view`. */
 export const locateLabel = (label: Label, view: SkyView): void => {
   const { object, anchor } = label;
@@ -67,9 +83,5 @@ export const locateLabel = (label: Label, view: SkyView): void => {
   convertToHorizontal(direction.copy(anchor), label.frame, view.camera);
   projectHorizontal(direction, view.camera, label.screenPosition);
   label.isBelowHorizon = direction.z < 0;
-  if (object && hasMarker(object)) {
-    const radiusPt = computeDrawnRadiusPt(object, direction, view);
-    label.clearancePt =
-      object === view.state.selectedObject ? computeMarkerRadiusPt(radiusPt) : radiusPt;
-  }
+  if (object) label.clearancePt = computeClearancePt(object, direction, view);
 };

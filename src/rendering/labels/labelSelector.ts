@@ -1,7 +1,7 @@
 import { MathUtils, type Vector3 } from 'three';
 
 import { convertHorizontalToVector } from '@/astronomy/frames';
-import type { Catalog, SkyObject } from '@/types/catalog';
+import type { BodyId, Catalog, SkyObject } from '@/types/catalog';
 
 import { computeMaxFovDeg, isDeepSkyVisible } from '../deepSkyAppearance';
 import { createEclipticDirections } from '../grid';
@@ -9,6 +9,7 @@ import { hasMarker } from '../objectAppearance';
 import { isInViewport } from '../projection';
 import { createRange } from '../range';
 import { applyInverseRotation, ReferenceFrame, type SkyView } from '../skyView';
+import { countStarsWithin } from '../starAppearance';
 import type { SkyStrings } from '../types';
 import { createEquatorialGridLabelSource, createHorizontalGridLabelSource } from './gridLabels';
 import { createLabel, type Label, locateLabel } from './label';
@@ -18,6 +19,7 @@ import { createObjectLabels } from './objectLabels';
 /** With the atmosphere on, star labels are hidden while the Sun is higher than this. */
 const MAX_SUN_ALTITUDE_DEG = -6;
 const TIER_2_MAX_FOV_DEG = 60;
+const FAINT_BODY_IDS: BodyId[] = ['uranus', 'neptune'];
 /** Covers refraction and proper motion, which the first, coarse visibility test ignores. */
 const CULLING_MARGIN_RAD = MathUtils.degToRad(1);
 
@@ -49,7 +51,12 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
     .sort((first, second) => second.maxFovDeg - first.maxFovDeg);
 
   const compassLabels = createCompassLabels(strings);
-  const bodyLabels = createObjectLabels(catalog.bodies, LABEL_STYLES.body);
+  const bodyLabels = catalog.bodies.flatMap((body) =>
+    createObjectLabels(
+      [body],
+      FAINT_BODY_IDS.includes(body.id) ? LABEL_STYLES.faintBody : LABEL_STYLES.body,
+    ),
+  );
   const tier1Labels = createObjectLabels(tier1Stars, LABEL_STYLES.brightStar);
   const tier2Labels = createObjectLabels(tier2Stars, LABEL_STYLES.star);
   const constellationLabels = createObjectLabels(
@@ -71,7 +78,7 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
 
   return (view) => {
     const { camera, sunAltitudeDeg } = view;
-    const { layers, extraLayers, labelDensity, selectedObject } = view.state;
+    const { layers, extraLayers, labelDensity, magLimit, selectedObject } = view.state;
     const { centerDirection, fovDeg } = camera;
     const j2000Center = applyInverseRotation(centerDirection, camera.j2000ToHorizontal);
     const minCosine = Math.cos(camera.viewRadiusRad + CULLING_MARGIN_RAD);
@@ -108,7 +115,7 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
       );
     }
     if (hasStarLabels && labelDensity === 'all' && fovDeg <= TIER_2_MAX_FOV_DEG) {
-      addLabelsAround(j2000Center, tier2Labels);
+      addLabelsAround(j2000Center, tier2Labels.slice(0, countStarsWithin(tier2Stars, magLimit)));
     }
     if (extraLayers.ecliptic) addLabelsAround(j2000Center, eclipticLabels);
     if (layers.grid) {

@@ -30,18 +30,18 @@ const AXIAL_SIDES: Side[] = [[1, 0], [-1, 0], [0, 1], [0, -1]];
 // prettier-ignore
 const DIAGONAL_SIDES: Side[] = [[1, -1], [1, 1], [-1, -1], [-1, 1]];
 // prettier-ignore
-const CENTER_SIDES: Side[] = [[0, 0], [0, 1], [0, -1], [1, 0], [-1, 0]];
+const REGION_SIDES: Side[] = [[0, 1], [0, -1], [1, 0], [-1, 0]];
 
 const ADJACENT_SLOTS = createSlots(AXIAL_SIDES, [0]);
 const SURROUNDING_SLOTS = createSlots(
   [...AXIAL_SIDES, ...DIAGONAL_SIDES],
   [0, 0.7, 1.4, 2.5, 4, 6],
 );
-const CENTERED_SLOTS = createSlots(CENTER_SIDES, [0]);
+const REGION_SLOTS = createSlots(REGION_SIDES, [0, 1.3]);
 const ABOVE_SLOTS = createSlots([[0, -1]], [0]);
 const CORNER_SLOTS = createSlots([[1, -1]], [0]);
 
-const REGION_STYLE = { fontSizePt: 10.5, slots: CENTERED_SLOTS, isSpacedCapitals: true };
+const REGION_STYLE = { fontSizePt: 10.5, slots: REGION_SLOTS, isSpacedCapitals: true };
 const ESSENTIAL_STYLE = { slots: SURROUNDING_SLOTS, isEssential: true };
 
 export const LABEL_STYLES = {
@@ -50,15 +50,16 @@ export const LABEL_STYLES = {
     ...REGION_STYLE,
     color: SELECTION_COLOR,
     fontSizePt: 13,
-    slots: [...CENTERED_SLOTS, ...SURROUNDING_SLOTS],
+    slots: [...REGION_SLOTS, ...SURROUNDING_SLOTS],
     isEssential: true,
   },
   body: { ...ESSENTIAL_STYLE, color: parseColor('#ffe9bd'), fontSizePt: 13 },
+  faintBody: { ...ESSENTIAL_STYLE, color: parseColor('#b8ad96'), fontSizePt: 10.5 },
   brightStar: { ...ESSENTIAL_STYLE, color: parseColor('#e4e9f2'), fontSizePt: 12 },
   star: { color: parseColor('#aab3c4'), fontSizePt: 11, slots: ADJACENT_SLOTS },
   deepSky: { color: parseColor('#9cc9c2'), fontSizePt: 11, slots: ADJACENT_SLOTS },
   constellation: { ...REGION_STYLE, color: parseColor('#8aa9de') },
-  asterism: { color: parseColor('#e8b08c'), fontSizePt: 11.5, slots: CENTERED_SLOTS },
+  asterism: { color: parseColor('#e8b08c'), fontSizePt: 11.5, slots: REGION_SLOTS },
   cardinalPoint: {
     color: parseColor('#ffffff'),
     fontSizePt: 17,

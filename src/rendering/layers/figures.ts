@@ -24,15 +24,12 @@ const vertexShader = /* glsl */ `
 uniform float figureOpacity;
 uniform float selectedIndex;
 in vec3 position;
-in float texelsPerRadian;
 in vec4 tileData; // Atlas u and v, channel index, constellation index.
-out vec3 atlasPoint; // u, v and the mipmap level.
+out vec2 uv;
 out vec3 color;
 flat out vec3 channelMask;
 
 const vec3 TINT = vec3(0.68, 0.77, 1.0);
-// Prefers the sharper of the two nearest mipmaps.
-const float LOD_BIAS = -0.3;
 
 void main() {
   vec3 viewDirection = horizontalToView * convertJ2000ToHorizontal(position);
@@ -42,8 +39,7 @@ void main() {
   float brightness = figureOpacity
     * (isSelected ? 0.56 : mix(peak, 0.14, smoothstep(0.15, 0.9, centerDistance)));
   color = applyNightMode(TINT * brightness);
-  float texelsPerPixel = texelsPerRadian / (computePointsPerRadian(viewDirection) * pixelRatio);
-  atlasPoint = vec3(tileData.xy, log2(texelsPerPixel) + LOD_BIAS);
+  uv = tileData.xy;
   channelMask = vec3(equal(tileData.zzz, vec3(0.0, 1.0, 2.0)));
   gl_Position = computeClipPosition(viewDirection, vec2(0.0));
 }
@@ -51,23 +47,19 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 uniform sampler2D atlas;
-in vec3 atlasPoint;
+in vec2 uv;
 in vec3 color;
 flat in vec3 channelMask;
 
 void main() {
-  float grey = dot(textureLod(atlas, atlasPoint.xy, atlasPoint.z).rgb, channelMask);
+  float grey = dot(texture(atlas, uv).rgb, channelMask);
   fragmentColor = vec4(color * grey, 0.0);
 }
 `;
 
-const createFigureGeometry = (
-  { artTiles, constellations, starsById }: Catalog,
-  atlasSizePx: number,
-): BufferGeometry => {
+const createFigureGeometry = ({ artTiles, constellations, starsById }: Catalog): BufferGeometry => {
   const positions: number[] = [];
   const tileData: number[] = [];
-  const resolutions: number[] = [];
   const indices: number[] = [];
 
   for (const { constellationId, channelIndex, atlasBounds, figureBounds } of artTiles) {
@@ -84,9 +76,6 @@ const createFigureGeometry = (
     const columnCount = countCells(computeDirection(0, 0.5), computeDirection(1, 0.5));
     const rowCount = countCells(computeDirection(0.5, 0), computeDirection(0.5, 1));
 
-    const widthRad = computeDirection(0, 0.5).angleTo(computeDirection(1, 0.5));
-    const texelsPerRadian = ((atlasRight - atlasLeft) * atlasSizePx) / widthRad;
-
     appendGridIndices(indices, positions.length / 3, rowCount + 1, columnCount + 1);
     for (let row = 0; row <= rowCount; row += 1) {
       for (let column = 0; column <= columnCount; column += 1) {
@@ -95,14 +84,12 @@ const createFigureGeometry = (
         computeDirection(x, y).toArray(positions, positions.length);
         tileData.push(lerp(atlasLeft, atlasRight, x), lerp(atlasTop, atlasBottom, y));
         tileData.push(channelIndex, constellationIndex);
-        resolutions.push(texelsPerRadian);
       }
     }
   }
   return new BufferGeometry()
     .setAttribute('position', new Float32BufferAttribute(positions, 3))
     .setAttribute('tileData', new Float32BufferAttribute(tileData, 4))
-    .setAttribute('texelsPerRadian', new Float32BufferAttribute(resolutions, 1))
     .setIndex(indices);
 };
 
@@ -124,8 +111,7 @@ export const createFigureLayer = ({ catalog, textures, sharedUniforms }: LayerCo
       mesh.visible = opacities.art > 0;
       if (!mesh.visible) return;
 
-      if (!mesh.geometry.index)
-        mesh.geometry = createFigureGeometry(catalog, textures.art.image.width);
+      if (!mesh.geometry.index) mesh.geometry = createFigureGeometry(catalog);
       uniforms.figureOpacity.value = opacities.art * lerp(DAY_OPACITY, 1, darkness);
       uniforms.selectedIndex.value =
         selectedObject?.kind === 'constellation'

@@ -13,7 +13,7 @@ const RUN_LENGTH = 4;
 export const UNITS_PER_PT = 16;
 export const UNITS_PER_EM = 200;
 /** The label of the body with index i has this value plus i in place of a reference frame. */
-export const FIRST_BODY_FRAME = 4;
+export const FIRST_BODY_FRAME = 3;
 
 export interface LabelGeometry {
   geometry: InstancedBufferGeometry;

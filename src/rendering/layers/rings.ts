@@ -30,7 +30,7 @@ void main() {
   bool isMarker = position.z == 3.0;
   float diameterDeg = dot(FINDER_DIAMETERS_DEG, vec3(equal(position.zzz, vec3(0.0, 1.0, 2.0))));
   ring = isMarker
-    ? vec3(markerRadiusPt, 4.0, starDotOpacity)
+    ? vec3(markerRadiusPt, 2.5, starDotOpacity)
     : vec3(projectionScalePt * radians(diameterDeg) / 4.0, -2.0, 0.0);
   color = isMarker ? vec4(selectionColor, sign(markerRadiusPt)) : vec4(FINDER_COLOR, 0.7 * finderOpacity);
   offsetPt = position.xy * (ring.x + 3.0);

@@ -2,9 +2,9 @@ import { Points } from 'three';
 
 import { J2000_UTC_MS, JULIAN_YEAR_MS } from '@/astronomy/constants';
 
-import { STAR_APPEARANCE_CHUNK } from '../starAppearance';
+import { countStarsWithin, STAR_APPEARANCE_CHUNK } from '../starAppearance';
 import { createLayerMaterial, type Layer, type LayerContext } from './layer';
-import { countStarsWithin, createStarGeometry } from './starGeometry';
+import { createStarGeometry } from './starGeometry';
 
 const vertexShader = /* glsl */ `
 ${STAR_APPEARANCE_CHUNK}

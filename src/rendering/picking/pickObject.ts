@@ -6,7 +6,6 @@ import { computeMaxFovDeg, getDeepSkyMagnitude, isDeepSkyVisible } from '../deep
 import { locateLabel } from '../labels/label';
 import { placeLabel } from '../labels/labelLayout';
 import type { DrawnLabel } from '../labels/labelTransitions';
-import { countStarsWithin } from '../layers/starGeometry';
 import { computeDrawnDirection, computeDrawnRadiusPt, hasMarker } from '../objectAppearance';
 import { unprojectFromScreen } from '../projection';
 import {
@@ -16,7 +15,7 @@ import {
   projectHorizontal,
   type SkyView,
 } from '../skyView';
-import { computeExtinctionMag } from '../starAppearance';
+import { computeExtinctionMag, countStarsWithin } from '../starAppearance';
 import type { StarIndex } from './starIndex';
 
 const PICK_RADIUS_PT = 24;
@@ -36,6 +35,9 @@ const GROUND_DIMMING_MAG = 3;
 const MIN_CONTRAST_MAG = 0.3;
 /** Anywhere inside a large symbol counts as this far from it, so its stars can still be hit. */
 const MAX_INSIDE_DISTANCE_PT = 8;
+
+/** Only this many of the brightest stars near a tap compete, which bounds the cost of a tap. */
+const MAX_STAR_CANDIDATES = 128;
 
 export interface PickScene {
   view: SkyView;
@@ -61,7 +63,8 @@ const listLabelCandidates = (tap: Vector2, { view, drawnLabels }: PickScene): Ca
     if (!label.object || targetOpacity === 0) return [];
     locateLabel(label, view);
     const { left, top, right, bottom } = placeLabel(label, slot, view.state.fontScale);
-    const distancePt = Math.max(left - tap.x, tap.x - right, top - tap.y, tap.y - bottom, 0);
+    const outsidePt = Math.max(left - tap.x, tap.x - right, top - tap.y, tap.y - bottom);
+    const distancePt = Math.max(outsidePt - LABEL_PADDING_PT, 0);
     return { object: label.object, distancePt, magnitude: PROMINENCE_MAG.label };
   });
 
@@ -75,6 +78,8 @@ const listStarCandidates = (tap: Vector2, { view, catalog, starIndex }: PickScen
     countStarsWithin(catalog.stars, state.magLimit),
   );
   return starIndices
+    .sort((first, second) => first - second)
+    .slice(0, MAX_STAR_CANDIDATES)
     .map((index) => {
       const star = catalog.stars[index]!;
       const { z: sinAltitude } = computeDrawnDirection(star, view, direction);
@@ -134,7 +139,7 @@ const findBestCandidate = (candidates: Candidate[]): Candidate | undefined => {
   return bestCandidate;
 };
 
-/** Returns the disc or label under `tap`, or else the best drawn object within 24 pt of it. */
+/** Returns the disc under `tap`, or else the best label or drawn object within 24 pt of it. */
 export const pickObject = (tap: Vector2, scene: PickScene): SkyObject | null => {
   const { view } = scene;
   const { layers, selectedObject } = view.state;
@@ -142,14 +147,8 @@ export const pickObject = (tap: Vector2, scene: PickScene): SkyObject | null => 
   const tappedDisc = findTappedDisc(tap, bodies, view);
   if (tappedDisc) return tappedDisc.body;
 
-  const labelCandidates = listLabelCandidates(tap, scene);
-  const tappedLabel = findBestCandidate(
-    labelCandidates.filter(({ distancePt }) => distancePt <= LABEL_PADDING_PT),
-  );
-  if (tappedLabel) return tappedLabel.object;
-
   const candidates = [
-    ...labelCandidates,
+    ...listLabelCandidates(tap, scene),
     ...listStarCandidates(tap, scene),
     ...(isDeepSkyVisible(view) ? listDeepSkyCandidates(tap, scene) : []),
     ...bodies.map(({ body, state }) =>

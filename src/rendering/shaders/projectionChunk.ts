@@ -34,7 +34,6 @@ vec3 convertJ2000ToHorizontal(vec3 direction) {
 
 vec3 convertToHorizontal(vec3 direction, int frame) {
   if (frame == ${ReferenceFrame.Horizontal}) return direction;
-  if (frame == ${ReferenceFrame.View}) return direction * horizontalToView;
   return refractDirection(frame == ${ReferenceFrame.J2000}
     ? j2000ToHorizontal * direction
     : equatorOfDateToHorizontal * direction);
