@@ -1,3 +1,4 @@
+import { formatPlaceName } from '@/helpers/placeName';
 import {
   createUniqueName,
   getNameKey,
@@ -10,6 +11,7 @@ import { PLACES_DOCUMENT } from '@/storage/placesDocument';
 import { loadDocument, writeDocument } from '@/storage/storedDocument';
 import { enqueueTask } from '@/storage/taskQueue';
 import { usePlacesStore } from '@/stores/places.store';
+import { useSettingsStore } from '@/stores/settings.store';
 import { type Toast, useToastStore } from '@/stores/toast.store';
 import type { Place } from '@/types/place';
 
@@ -137,8 +139,9 @@ export const deletePlace = async (storage: KeyValueStorage, place: Place): Promi
   const { toast: visibleToast } = useToastStore.getState();
   const earlierPlaces = (visibleToast && deletedPlacesByToast.get(visibleToast)) ?? [];
   const deletedPlaces = [...new Set([...earlierPlaces, place])];
+  const name = formatPlaceName(place.name, useSettingsStore.getState().nightMode);
   const toast = {
-    message: i18n.t('places:deleted', { name: place.name, count: deletedPlaces.length }),
+    message: i18n.t('places:deleted', { name, count: deletedPlaces.length }),
     action: { label: i18n.t('places:undo'), onPress: () => restorePlaces(storage, deletedPlaces) },
   };
   deletedPlacesByToast.set(toast, deletedPlaces);

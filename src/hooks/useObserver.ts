@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 
+import { formatPlaceName } from '@/helpers/placeName';
 import { resolveTimeZone } from '@/helpers/placeTimeZone';
 import { useLocationStore } from '@/stores/location.store';
 import { selectActivePlace, usePlacesStore } from '@/stores/places.store';
+import { useSettingsStore } from '@/stores/settings.store';
 import type { GeoPosition, Observer } from '@/types/place';
 
 import { useServices } from './useServices';
@@ -14,10 +16,11 @@ export const useObserver = (): Observer => {
   const { clock } = useServices();
   const place = usePlacesStore(selectActivePlace);
   const fix = useLocationStore((state) => state.fix);
+  const isNightMode = useSettingsStore((settings) => settings.nightMode);
 
   const { latitudeDeg, longitudeDeg, elevationM } = place ?? fix ?? FALLBACK_POSITION;
   const timeZone = place?.timeZone ?? clock.getTimeZone();
-  const placeName = place?.name ?? null;
+  const placeName = place && formatPlaceName(place.name, isNightMode);
   const deviceSource = fix ? 'fix' : 'fallback';
   const source = place ? 'place' : deviceSource;
 

@@ -20,3 +20,7 @@ export const useLocationStore = create<LocationStore>(() => ({
   hasFixFailed: false,
   isUpdating: false,
 }));
+
+/** True if "Current location" can be chosen: there is a fix, or the permission to get one. */
+export const selectHasCurrentLocation = ({ access, fix }: LocationStore): boolean =>
+  access === 'granted' || fix !== null;

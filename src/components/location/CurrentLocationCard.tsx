@@ -5,7 +5,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { RadioRow } from '@/components/RadioRow';
 import { formatCoordinates } from '@/helpers/coordinateFormat';
-import { useLocationStore } from '@/stores/location.store';
+import { selectHasCurrentLocation, useLocationStore } from '@/stores/location.store';
 import { selectActivePlace, usePlacesStore } from '@/stores/places.store';
 
 import { LocationAccessCard } from './LocationAccessCard';
@@ -13,11 +13,11 @@ import { LocationAccessCard } from './LocationAccessCard';
 /** The first choice of a place list, or the reason why it is missing. */
 export const CurrentLocationCard = ({ onActivate }: { onActivate: () => void }): ReactElement => {
   const { t } = useTranslation('location');
-  const hasAccess = useLocationStore(({ access }) => access === 'granted');
+  const hasCurrentLocation = useLocationStore(selectHasCurrentLocation);
   const fix = useLocationStore((state) => state.fix);
   const statusKey = useLocationStore(({ hasFixFailed }) => (hasFixFailed ? 'noFix' : 'locating'));
   const isActive = usePlacesStore((state) => selectActivePlace(state) === null);
-  if (!hasAccess && !fix) return <LocationAccessCard />;
+  if (!hasCurrentLocation) return <LocationAccessCard />;
 
   return (
     <Card>

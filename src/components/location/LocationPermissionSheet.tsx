@@ -15,7 +15,11 @@ export const LocationPermissionSheet = (): ReactElement => {
   const { t } = useTranslation('location');
   const { location } = useServices();
   return (
-    <Sheet title={t('explanation.title')} onClosed={() => closeSheet('locationPermission')}>
+    <Sheet
+      title={t('explanation.title')}
+      maxHeightFraction={1}
+      onClosed={() => closeSheet('locationPermission')}
+    >
       <View className="flex-row items-center gap-4">
         <View className="h-14 w-14 items-center justify-center rounded-full bg-raised">
           <Icon name="map-marker-radius-outline" color="accent" sizePt={28} />

@@ -10,6 +10,7 @@ import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import { useServices } from '@/hooks/useServices';
 import { useSortedPlaces } from '@/hooks/useSortedPlaces';
+import { selectHasCurrentLocation, useLocationStore } from '@/stores/location.store';
 import type { Place } from '@/types/place';
 
 import { CurrentLocationCard } from './CurrentLocationCard';
@@ -21,6 +22,7 @@ export const PlacePickerSheet = (): ReactElement => {
   const { t } = useTranslation(['location', 'places']);
   const { storage } = useServices();
   const places = useSortedPlaces();
+  const hasCurrentLocation = useLocationStore(selectHasCurrentLocation);
 
   const pickPlace = useCallback(
     (id: string | null) => {
@@ -30,11 +32,15 @@ export const PlacePickerSheet = (): ReactElement => {
     [storage],
   );
 
-  const currentLocation = <CurrentLocationCard onActivate={() => pickPlace(null)} />;
+  const locationCard = <CurrentLocationCard onActivate={() => pickPlace(null)} />;
+  // Without a current location the card is a tall explanation, which must not hide the places.
+  const header = hasCurrentLocation ? locationCard : null;
+  const footer = hasCurrentLocation ? null : <View className="pt-3">{locationCard}</View>;
   const listProps: FlatListProps<Place> = {
     data: places,
     renderItem: ({ item }) => <PlaceRow place={item} onActivate={pickPlace} />,
-    ListHeaderComponent: currentLocation,
+    ListHeaderComponent: header,
+    ListFooterComponent: footer,
     contentContainerStyle: { paddingHorizontal: 16, paddingBottom: 8 },
   };
 
@@ -51,15 +57,16 @@ export const PlacePickerSheet = (): ReactElement => {
       onClosed={() => closeSheet('placePicker')}
     >
       <View>
-        {currentLocation}
+        {header}
         {places.map((place) => (
           <PlaceRow key={place.id} place={place} onActivate={pickPlace} />
         ))}
         {places.length === 0 && (
-          <Typography variant="detail" color="muted" className="pt-4 text-center">
+          <Typography variant="detail" color="muted">
             {t('places:empty')}
           </Typography>
         )}
+        {footer}
       </View>
     </Sheet>
   );

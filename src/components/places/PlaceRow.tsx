@@ -8,7 +8,9 @@ import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { RadioRow } from '@/components/RadioRow';
 import { formatCoordinates } from '@/helpers/coordinateFormat';
+import { formatPlaceName } from '@/helpers/placeName';
 import { useServices } from '@/hooks/useServices';
+import { useSettingsStore } from '@/stores/settings.store';
 import type { Place } from '@/types/place';
 
 interface PlaceRowProps {
@@ -24,12 +26,13 @@ export const PlaceRow = memo(function PlaceRow({
 }: PlaceRowProps): ReactElement {
   const { t } = useTranslation('places');
   const { storage } = useServices();
+  const isNightMode = useSettingsStore((settings) => settings.nightMode);
   const { id, name } = place;
   return (
     <Card className="mt-2 flex-row items-center">
       <RadioRow
         className={isEditable ? 'flex-1 pr-0' : 'flex-1'}
-        title={name}
+        title={formatPlaceName(name, isNightMode)}
         subtitle={formatCoordinates(place)}
         isChecked={place.isActive}
         onPress={() => onActivate(id)}
