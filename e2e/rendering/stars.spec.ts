@@ -3,6 +3,8 @@ import { computeCentroid, measureDistance, sumBrightness } from './support/pictu
 import { expect, test } from './support/test';
 
 const { betelgeuse, mira, rigel, sirius, vega } = STAR_KEYS;
+/** 51 Pegasi, of magnitude 5.45. */
+const ISOLATED_FAINT_STAR = 'star:113357';
 const BRIGHT_STARS = { layers: [], magLimit: 3 };
 const SMALL_VIEW = { widthPt: 200, heightPt: 200 };
 
@@ -50,14 +52,14 @@ for (const pixelRatio of [1, 2, 3]) {
   });
 
   test(`a faint star is steady while panning at pixel ratio ${pixelRatio}`, async ({ sky }) => {
-    const { altitudeDeg, azimuthDeg } = sky.getCoordinates('star:7884');
+    const { altitudeDeg, azimuthDeg } = sky.getCoordinates(ISOLATED_FAINT_STAR);
     const fluxes = [];
     for (const shiftDeg of [0, 0.05, 0.1, 0.15]) {
       const center = { altitudeDeg: altitudeDeg + shiftDeg, azimuthDeg: azimuthDeg + shiftDeg };
       const picture = await sky.render({
         ...SMALL_VIEW,
         layers: [],
-        magLimit: 4.6,
+        magLimit: 5.5,
         center,
         pixelRatio,
       });

@@ -22,6 +22,8 @@ const CAPITALS_SPACING_EM = 0.12;
 const TEXT_SPACING_EM = 0.015;
 /** The name of a small constellation stands beside it, and that of a large one within it. */
 const MAX_REGION_CLEARANCE_PT = 18;
+/** The name of a constellation that is lower than 5° would stand on the ground. */
+const MIN_REGION_SIN_ALTITUDE = 0.087;
 /** A selected object is often centered, where its label must clear the reticle. */
 const MIN_SELECTION_CLEARANCE_PT = 21;
 
@@ -82,6 +84,6 @@ export const locateLabel = (label: Label, view: SkyView): void => {
 
   convertToHorizontal(direction.copy(anchor), label.frame, view.camera);
   projectHorizontal(direction, view.camera, label.screenPosition);
-  label.isBelowHorizon = direction.z < 0;
+  label.isBelowHorizon = direction.z < (object && !hasMarker(object) ? MIN_REGION_SIN_ALTITUDE : 0);
   if (object) label.clearancePt = computeClearancePt(object, direction, view);
 };

@@ -2,7 +2,7 @@ import type { Color } from 'three';
 
 import { parseColor, SELECTION_COLOR } from '../color';
 
-/** A side of the anchor (x right, y down, each −1, 0 or 1), and extra distance in line heights. */
+/** A side of the anchor (x right, y down, each from −1 to 1), and extra distance in line heights. */
 export interface LabelSlot {
   x: number;
   y: number;
@@ -30,7 +30,7 @@ const AXIAL_SIDES: Side[] = [[1, 0], [-1, 0], [0, 1], [0, -1]];
 // prettier-ignore
 const DIAGONAL_SIDES: Side[] = [[1, -1], [1, 1], [-1, -1], [-1, 1]];
 // prettier-ignore
-const REGION_SIDES: Side[] = [[0, 1], [0, -1], [1, 0], [-1, 0]];
+const REGION_SIDES: Side[] = [[0, 1], [0, -1], [0, 0], [0.6, 1], [-0.6, 1], [0.6, -1], [-0.6, -1]];
 
 const ADJACENT_SLOTS = createSlots(AXIAL_SIDES, [0]);
 const SURROUNDING_SLOTS = createSlots(

@@ -1,10 +1,9 @@
-import { type IUniform, Matrix3, Vector2 } from 'three';
+import { type IUniform, Vector2 } from 'three';
 
 import type { SkyView } from '../skyView';
-import { computeColorTransform } from './nightModeChunk';
 
 /** In night mode a daytime sky would otherwise be a screen full of bright red. */
-const NIGHT_MODE_SKY_BRIGHTNESS = 0.5;
+const NIGHT_MODE_SKY_BRIGHTNESS = 0.35;
 
 const UNIFORM_NAMES = [
   'j2000ToHorizontal',
@@ -13,7 +12,7 @@ const UNIFORM_NAMES = [
   'halfViewportPt',
   'projectionScalePt',
   'pixelRatio',
-  'colorTransform',
+  'nightStrength',
   'zenithColor',
   'horizonColor',
   'upperGlowColor',
@@ -32,7 +31,6 @@ export type SharedUniforms = Record<(typeof UNIFORM_NAMES)[number], IUniform>;
 export const createSharedUniforms = (): SharedUniforms => ({
   ...(Object.fromEntries(UNIFORM_NAMES.map((name) => [name, { value: null }])) as SharedUniforms),
   halfViewportPt: { value: new Vector2() },
-  colorTransform: { value: new Matrix3() },
 });
 
 export const updateSharedUniforms = (uniforms: SharedUniforms, view: SkyView): void => {
@@ -43,7 +41,7 @@ export const updateSharedUniforms = (uniforms: SharedUniforms, view: SkyView): v
   uniforms.halfViewportPt.value.set(camera.viewport.widthPt / 2, camera.viewport.heightPt / 2);
   uniforms.projectionScalePt.value = camera.projectionScalePt;
   uniforms.pixelRatio.value = camera.viewport.pixelRatio;
-  computeColorTransform(state, uniforms.colorTransform.value);
+  uniforms.nightStrength.value = state.nightMode ? state.nightStrength : 0;
   uniforms.zenithColor.value = lighting.zenith;
   uniforms.horizonColor.value = lighting.horizon;
   uniforms.upperGlowColor.value = lighting.upperGlow;
