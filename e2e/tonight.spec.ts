@@ -41,6 +41,14 @@ test('Tonight plans the night in progress, and its rows open the sky', async ({ 
     await tapButton(page, 'Back to now');
     await expect(page.getByText('15 Jan to 16 Jan 2027')).toBeVisible();
   });
+
+  await test.step('scrolls through 12 months', async () => {
+    const lastHeading = page.getByRole('heading').last();
+    await expect(async () => {
+      await lastHeading.scrollIntoViewIfNeeded();
+      expect(await lastHeading.innerText()).toBe('January 2028');
+    }).toPass();
+  });
 });
 
 for (const [latitudeDeg, expectedSide] of [

@@ -1,23 +1,25 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { selectObject } from '@/actions/selection';
 import { startPlayback } from '@/actions/time';
 import { findObjectByKey } from '@/catalog/skyObjects';
 import { useSkyDataStore } from '@/stores/skyData.store';
 import { useTimeStore } from '@/stores/time.store';
 
-import { advanceTime, renderApp } from '../../../dev/testing/renderApp';
+import { createComponentHost } from '../../../dev/testing/createComponentHost';
+import { ObjectSheet } from './ObjectSheet';
 
-let services;
+let host;
 beforeEach(async () => {
-  services = await renderApp();
+  host = await createComponentHost();
 });
 
-const openObjectSheet = (key) =>
-  act(async () => selectObject(findObjectByKey(useSkyDataStore.getState().catalog, key)));
+const renderSheet = (key) => {
+  const object = findObjectByKey(useSkyDataStore.getState().catalog, key);
+  render(<ObjectSheet object={object} />, { wrapper: host.wrapper });
+};
 
-it("shows Jupiter's coordinates, rise and set, and their source", async () => {
-  await openObjectSheet('body:jupiter');
+it("shows Jupiter's coordinates, rise and set, and their source", () => {
+  renderSheet('body:jupiter');
   for (const label of [
     'Magnitude, −2.5',
     'Altitude, 27.0°',
@@ -32,24 +34,24 @@ it("shows Jupiter's coordinates, rise and set, and their source", async () => {
   expect(screen.getByText('Source: computed')).toBeOnTheScreen();
 });
 
-it('gives a screen reader the name, type, altitude and azimuth', async () => {
-  await openObjectSheet('body:jupiter');
+it('gives a screen reader the name, type, altitude and azimuth', () => {
+  renderSheet('body:jupiter');
   expect(screen.getByLabelText(/^Jupiter, Planet, altitude 27°, azimuth 94°/)).toBeOnTheScreen();
 });
 
-it('notes that Vega is below the horizon', async () => {
-  await openObjectSheet('star:91262');
+it('notes that Vega is below the horizon', () => {
+  renderSheet('star:91262');
   expect(screen.getByText('Below horizon')).toBeOnTheScreen();
 });
 
-it('goes to a time that is pressed', async () => {
-  await openObjectSheet('constellation:Ori');
+it('goes to a time that is pressed', () => {
+  renderSheet('constellation:Ori');
   fireEvent.press(screen.getByText('Set'));
-  expect(screen.getByLabelText(/^Time: 05:\d\d, 16 Jan 2027, Manual time/)).toBeOnTheScreen();
+  expect(useTimeStore.getState().utc).toMatch(/^2027-01-16T04:/);
 });
 
-it('draws the altitude curve once it has a width', async () => {
-  await openObjectSheet('deepSky:M31');
+it('draws the altitude curve once it has a width', () => {
+  renderSheet('deepSky:M31');
   const chart = screen.getByLabelText(/^Altitude chart/);
   const [lineContainer] = chart.findAll((node) => node.props.onLayout !== undefined);
   fireEvent(lineContainer, 'layout', { nativeEvent: { layout: { width: 300 } } });
@@ -58,14 +60,14 @@ it('draws the altitude curve once it has a width', async () => {
 });
 
 it('stores a favorite', async () => {
-  await openObjectSheet('deepSky:M31');
+  renderSheet('deepSky:M31');
   fireEvent.press(screen.getByLabelText('Favorite'));
-  await advanceTime(0);
-  expect(JSON.parse(await services.storage.getItem('settings')).favorites).toEqual(['deepSky:M31']);
+  await act(() => jest.advanceTimersByTimeAsync(0));
+  expect(JSON.parse(await host.storage.getItem('settings')).favorites).toEqual(['deepSky:M31']);
 });
 
-it('pauses playback', async () => {
-  act(() => startPlayback(services.clock, 1, 'Europe/Madrid'));
-  await openObjectSheet('body:sun');
+it('pauses playback', () => {
+  act(() => startPlayback(host.clock, 1, 'Europe/Madrid'));
+  renderSheet('body:sun');
   expect(useTimeStore.getState().playback).toBeNull();
 });

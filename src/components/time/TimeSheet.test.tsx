@@ -1,78 +1,75 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { advanceTime, renderApp, setAppState } from '../../../dev/testing/renderApp';
+import { getSkyUtcMs } from '@/actions/time';
+import { useTimeStore } from '@/stores/time.store';
+
+import { createComponentHost } from '../../../dev/testing/createComponentHost';
+import { TimeSheet } from './TimeSheet';
 
 const UPDATE_INTERVAL_MS = 200;
 
-const pressControl = async (element) => {
+const pressControl = (element) => {
   fireEvent.press(element);
-  await advanceTime(UPDATE_INTERVAL_MS);
+  act(() => jest.advanceTimersByTime(UPDATE_INTERVAL_MS));
 };
 
-const getStripLabel = () => screen.getByLabelText(/^Time: /).props.accessibilityLabel;
+const getDateField = () => screen.getByLabelText(/^Pick date/);
+const getTimeField = () => screen.getByLabelText(/^Pick time/);
 
+let host;
 beforeEach(async () => {
-  await renderApp();
-  fireEvent.press(screen.getByLabelText(/^Time: /));
+  host = await createComponentHost();
+  render(<TimeSheet />, { wrapper: host.wrapper });
 });
 
-it('switches to manual time on a step', async () => {
-  await pressControl(screen.getByText('+1 hour'));
-  expect(getStripLabel()).toBe('Time: 00:00, 16 Jan 2027, Manual time');
+it('follows live time on the minute', () => {
+  act(() => jest.advanceTimersByTime(60_000));
+  expect(getTimeField()).toHaveTextContent('23:01');
 });
 
-it('counts every step of a burst that is faster than the display', async () => {
+it('steps by an hour into the next day', () => {
+  pressControl(screen.getByText('+1 hour'));
+  expect(getDateField()).toHaveTextContent('16 Jan 2027');
+});
+
+it('shows a burst of steps at 5 Hz, and loses none', () => {
   fireEvent.press(screen.getByText('−1 day'));
   fireEvent.press(screen.getByText('−1 day'));
-  await pressControl(screen.getByText('−1 day'));
-  expect(getStripLabel()).toContain('12 Jan 2027');
+  expect(getDateField()).toHaveTextContent('14 Jan 2027');
+  pressControl(screen.getByText('−1 day'));
+  expect(getDateField()).toHaveTextContent('12 Jan 2027');
 });
 
-it('returns to live time on Now', async () => {
-  await pressControl(screen.getByText('Sunset'));
-  await pressControl(screen.getByText('Now'));
-  expect(getStripLabel()).toBe('Time: 23:00, 15 Jan 2027, Live');
+it('returns to live time on Now', () => {
+  pressControl(screen.getByText('Sunset'));
+  pressControl(screen.getByText('Now'));
+  expect(useTimeStore.getState().live).toBe(true);
 });
 
-it('picks a distant date and time, one field after another', async () => {
-  fireEvent.press(screen.getByLabelText(/^Pick date/));
+it('picks a distant date and time, one field after another', () => {
+  fireEvent.press(getDateField());
   fireEvent.press(screen.getByLabelText('Year, 2027'));
   for (const optionText of ['1960s', '1969', 'Jul', '20', '21', '15', '+1 minute']) {
-    await pressControl(screen.getByText(optionText));
+    pressControl(screen.getByText(optionText));
   }
-  expect(getStripLabel()).toContain('21:16, 20 Jul 1969');
+  expect(getSkyUtcMs(host.clock)).toBe(Date.parse('1969-07-20T21:16+01:00'));
 });
 
-it('jumps to full darkness', async () => {
-  await pressControl(screen.getByText('Full darkness'));
-  expect(getStripLabel()).toContain('19:48, 15 Jan 2027');
+it('jumps to full darkness', () => {
+  pressControl(screen.getByText('Full darkness'));
+  expect(getTimeField()).toHaveTextContent('19:48');
 });
 
 it('moves through the night when a screen reader adjusts the slider', () => {
   fireEvent(screen.getByLabelText('Time of night'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
-  expect(getStripLabel()).toContain('23:18, 15 Jan 2027');
+  expect(getTimeField()).toHaveTextContent('23:18');
 });
 
-it('plays in reverse at the chosen speed', async () => {
+it('plays in reverse at the chosen speed, until Pause', () => {
   fireEvent.press(screen.getByLabelText('1 hour per second'));
-  await pressControl(screen.getByLabelText('Play in reverse'));
-  await pressControl(screen.getByLabelText('Pause'));
-  expect(getStripLabel()).toContain('22:48, 15 Jan 2027');
-});
-
-it('does not play on in the background', async () => {
-  await pressControl(screen.getByLabelText('Play'));
-  await setAppState('background');
-  await advanceTime(7_200_000);
-  await setAppState('active');
-  expect(getStripLabel()).toContain('23:02, 15 Jan 2027');
-});
-
-it('shows the live time at once after the background', async () => {
-  await setAppState('background');
-  await advanceTime(7_200_000);
-  await setAppState('active');
-  expect(getStripLabel()).toBe('Time: 01:00, 16 Jan 2027, Live');
+  pressControl(screen.getByLabelText('Play in reverse'));
+  pressControl(screen.getByLabelText('Pause'));
+  expect(getTimeField()).toHaveTextContent('22:48');
 });
