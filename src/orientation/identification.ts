@@ -12,10 +12,10 @@ const MAX_MATCH_COUNT = 4;
 const AIM_SIGMA_DEG = 2;
 const MAX_DISTANCE_SIGMAS = 4;
 /** Objects up to this magnitude all stand out, so a brighter one is only a little more likely. */
-const PROMINENT_MAGNITUDE = 1.5;
-const PROMINENT_PENALTY_PER_MAGNITUDE = 0.3;
+const PROMINENT_MAGNITUDE = 1.3;
+const PROMINENT_PENALTY_PER_MAGNITUDE = 0.1;
 /** Each further magnitude has three times as many stars, and draws less attention in all. */
-const FAINT_PENALTY_PER_MAGNITUDE = 3;
+const FAINT_PENALTY_PER_MAGNITUDE = 4;
 /** Ranks an object that daylight or haze hides after the visible ones. */
 const HIDDEN_PENALTY_PER_MAGNITUDE = 1;
 

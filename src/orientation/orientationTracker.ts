@@ -20,7 +20,7 @@ const REST_TIME_CONSTANT_S = 0.3;
 /** Gravity gives the altitude to about 1°, so a larger difference means the wrong object. */
 const MAX_ALIGNMENT_ALTITUDE_ERROR_DEG = 15;
 /** The constant part of a phone compass's error, which the filter cannot observe. */
-export const COMPASS_OFFSET_SIGMA_DEG = 8;
+export const COMPASS_OFFSET_SIGMA_DEG = 10;
 
 const estimate = new Quaternion();
 

@@ -18,7 +18,7 @@ interface AimCardProps {
   target: SkyObject;
 }
 
-/** The second step of Align: the user aims at `target` and taps once. */
+/** The second step of Align: aim and tap. In landscape it is one row, to clear the reticle. */
 export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
   const { t } = useTranslation(['sensors', 'common']);
   const { clock, storage } = useServices();
@@ -32,8 +32,8 @@ export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
   };
 
   return (
-    <Card className="w-full max-w-md gap-3 self-center p-3">
-      <View role="alert" aria-live="polite">
+    <Card className="w-full max-w-2xl flex-row flex-wrap items-center gap-3 self-center p-3">
+      <View role="alert" aria-live="polite" className="shrink grow-[9] basis-64">
         <Typography variant="emphasis">
           {t('align.onObject', { name: getObjectName(target) })}
         </Typography>
@@ -41,7 +41,7 @@ export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
           {t(position ? 'align.aimInstruction' : 'align.unavailable.noPosition')}
         </Typography>
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="shrink grow flex-row flex-wrap gap-2">
         <Button variant="secondary" label={t('common:cancel')} onPress={cancelAlignment} />
         <Button
           className="grow"

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getObjectName } from '@/catalog/skyObjects';
 import { ListRow } from '@/components/ListRow';
 import { getObjectIcon } from '@/components/object/getObjectIcon';
-import { formatMagnitude, getCompassPointIndex } from '@/helpers/angleFormat';
+import { getCompassPointIndex } from '@/helpers/angleFormat';
 import { useObjectTypeLabel } from '@/hooks/useObjectTypeLabel';
 import type { BrightObject } from '@/orientation/brightObjects';
 
@@ -15,22 +15,23 @@ interface BrightObjectRowProps {
 }
 
 export const BrightObjectRow = ({
-  brightObject: { object, altitudeDeg, azimuthDeg, magnitude },
+  brightObject: { object, altitudeDeg, azimuthDeg },
   ...rowProps
 }: BrightObjectRowProps): ReactElement => {
   const { t } = useTranslation(['sensors', 'common']);
   const getTypeLabel = useObjectTypeLabel();
   const compassPoints = t('common:compassPoints', { returnObjects: true });
+  const name = getObjectName(object);
+  const type = getTypeLabel(object);
+  const location = t('location', {
+    altitudeDeg: Math.round(altitudeDeg),
+    compassPoint: compassPoints[getCompassPointIndex(azimuthDeg)],
+  });
   return (
     <ListRow
       icon={getObjectIcon(object)}
-      title={getObjectName(object)}
-      subtitle={t('objectSummary', {
-        type: getTypeLabel(object),
-        altitudeDeg: Math.round(altitudeDeg),
-        compassPoint: compassPoints[getCompassPointIndex(azimuthDeg)],
-        magnitude: formatMagnitude(magnitude),
-      })}
+      title={name}
+      subtitle={type === name ? location : t('typeAndLocation', { type, location })}
       {...rowProps}
     />
   );

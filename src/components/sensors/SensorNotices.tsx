@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,51 +6,53 @@ import { openSheet } from '@/actions/sheets';
 import { dismissSensorNotice, retrySilentSensors } from '@/actions/tracking';
 import { Notice } from '@/components/Notice';
 import type { OrientationTracker } from '@/orientation/orientationTracker';
-import { selectCanAlign, selectSensorProblem, useTrackingStore } from '@/stores/tracking.store';
+import {
+  selectCanAlign,
+  selectSensorProblem,
+  type SensorProblem,
+  useTrackingStore,
+} from '@/stores/tracking.store';
 
 import { AimCard } from './AimCard';
 import { AlignedChip } from './AlignedChip';
+import { CalibrationBanner } from './CalibrationBanner';
 
-/** Everything that the Sky screen says about the sensors and Align. */
-export const SensorNotices = ({
-  tracker,
-}: {
-  tracker: OrientationTracker;
-}): ReactElement | null => {
+const openAlignSheet = (): void => openSheet('align');
+
+const ProblemNotice = ({ problem }: { problem: SensorProblem }): ReactElement | null => {
   const { t } = useTranslation(['sensors', 'common']);
-  const problem = useTrackingStore(selectSensorProblem);
   const canAlign = useTrackingStore(selectCanAlign);
   const isDismissed = useTrackingStore((state) => state.isNoticeDismissed);
+  if (isDismissed) return null;
+
+  const actions = [];
+  if (canAlign) actions.push({ label: t('align.trackAnyway'), onPress: openAlignSheet });
+  if (problem === 'silent') actions.push({ label: t('common:retry'), onPress: retrySilentSensors });
+  return (
+    <>
+      {problem === 'noMagnetometer' && <CalibrationBanner />}
+      <Notice
+        icon="compass-off-outline"
+        message={t(`problems.${problem}`)}
+        actions={actions}
+        onDismiss={dismissSensorNotice}
+      />
+    </>
+  );
+};
+
+/** Everything that the Sky screen says about the sensors and Align. */
+export const SensorNotices = ({ tracker }: { tracker: OrientationTracker }): ReactElement => {
+  const problem = useTrackingStore(selectSensorProblem);
   const needsCalibration = useTrackingStore((state) => state.needsCalibration);
   const alignmentTarget = useTrackingStore((state) => state.alignmentTarget);
   const isAligned = useTrackingStore((state) => state.alignmentStatus === 'aligned');
 
-  const alignAction = { label: t('align.action'), onPress: () => openSheet('align') };
-  const helpAction = { label: t('help'), onPress: () => router.push('/calibration') };
-  const retryAction = { label: t('common:retry'), onPress: retrySilentSensors };
-  const bannerProps = { icon: 'compass-outline', message: t('needsCalibration') } as const;
-
   if (alignmentTarget) return <AimCard tracker={tracker} target={alignmentTarget} />;
-  if (problem && isDismissed) return null;
-  if (problem) {
-    return (
-      <>
-        {problem === 'noMagnetometer' && <Notice {...bannerProps} actions={[helpAction]} />}
-        <Notice
-          icon="compass-off-outline"
-          message={t(`problems.${problem}`)}
-          actions={[
-            ...(canAlign ? [alignAction] : []),
-            ...(problem === 'silent' ? [retryAction] : []),
-          ]}
-          onDismiss={dismissSensorNotice}
-        />
-      </>
-    );
-  }
+  if (problem) return <ProblemNotice problem={problem} />;
   return (
     <>
-      {needsCalibration && <Notice {...bannerProps} actions={[helpAction, alignAction]} />}
+      {needsCalibration && <CalibrationBanner onAlign={openAlignSheet} />}
       {isAligned && <AlignedChip onClear={() => clearAlignment(tracker)} />}
     </>
   );
