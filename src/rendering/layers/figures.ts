@@ -17,43 +17,53 @@ import { createLayerMaterial, type Layer, type LayerContext } from './layer';
 const { lerp } = MathUtils;
 
 /** Figures are subdivided into cells of about this size, so that they bend with the sky. */
-const CELL_SIZE_DEG = 5;
+const CELL_SIZE_DEG = 6;
 const DAY_OPACITY = 0.45;
 
 const vertexShader = /* glsl */ `
 uniform float figureOpacity;
+uniform float groundOpacity;
 uniform float selectedIndex;
 in vec3 position;
 in vec4 tileData; // Atlas u and v, channel index, constellation index.
 out vec2 uv;
-out vec3 color;
+out float brightness;
+flat out vec3 color;
 flat out vec3 channelMask;
 
 const vec3 TINT = vec3(0.68, 0.77, 1.0);
 
 void main() {
-  vec3 viewDirection = horizontalToView * convertJ2000ToHorizontal(position);
+  vec3 direction = convertJ2000ToHorizontal(position);
+  vec3 viewDirection = horizontalToView * direction;
   float centerDistance = length(projectToPoints(viewDirection)) / length(halfViewportPt);
   bool isSelected = tileData.w == selectedIndex;
+  // Far from the center, the ground leaves nothing of a figure to see.
+  float concealment = isSelected
+    ? 0.0
+    : groundOpacity * min(-12.0 * direction.z, centerDistance / 0.6);
+
   float peak = selectedIndex < 0.0 ? 0.42 : 0.28;
-  float brightness = figureOpacity
-    * (isSelected ? 0.56 : mix(peak, 0.14, smoothstep(0.15, 0.9, centerDistance)));
-  color = applyNightMode(TINT * brightness);
+  brightness = (isSelected ? 0.56 : mix(peak, 0.14, smoothstep(0.15, 0.9, centerDistance)))
+    * (1.0 - smoothstep(0.4, 1.0, concealment));
+  color = figureOpacity * applyNightMode(TINT);
   uv = tileData.xy;
   channelMask = vec3(equal(tileData.zzz, vec3(0.0, 1.0, 2.0)));
   gl_Position = computeClipPosition(viewDirection, vec2(0.0));
+  // The far plane clips the concealed part, which saves its pixels.
+  gl_Position.z = max(gl_Position.z, concealment);
 }
 `;
 
 const fragmentShader = /* glsl */ `
 uniform sampler2D atlas;
 in vec2 uv;
-in vec3 color;
+in float brightness;
+flat in vec3 color;
 flat in vec3 channelMask;
 
 void main() {
-  float grey = dot(texture(atlas, uv).rgb, channelMask);
-  fragmentColor = vec4(color * grey, 0.0);
+  fragmentColor = vec4(color * (brightness * dot(texture(atlas, uv).rgb, channelMask)), 0.0);
 }
 `;
 

@@ -62,7 +62,7 @@ void main() {
   // Against a bright sky, text turns white. Its outline is strongest against a pale one.
   float skyLuminance = computeSkyColor(direction).g;
   float skyLight = smoothstep(0.1, 0.5, skyLuminance);
-  float outlineOpacity = 0.55 - 0.35 * skyLight + 0.45 * smoothstep(0.45, 0.8, skyLuminance);
+  float outlineOpacity = 0.55 - 0.25 * skyLight + 0.35 * smoothstep(0.45, 0.8, skyLuminance);
   float opacity = clamp(textBox.w, paint.a / 255.0 - fadeProgress, paint.a / 255.0 + fadeProgress);
   color = vec4(applyNightMode(mix(paint.rgb / 255.0, vec3(1.0), 0.75 * skyLight)), opacity);
   vec3 boxPt = textBox.xyz / ${formatFloat(UNITS_PER_PT)};

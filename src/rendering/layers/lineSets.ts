@@ -6,8 +6,8 @@ import { createRange } from '../range';
 import { ReferenceFrame } from '../skyView';
 import type { LineSet, Polyline } from './lines';
 
-/** A chord of this length strays less than half a point from its curve. */
-const CURVE_STEP_DEG = 4;
+/** A chord of this length strays about half a point from its curve in the narrowest view. */
+const CURVE_STEP_DEG = 5;
 
 const createParallel = (latitudeDeg: number): Polyline => ({
   points: createRange(0, 360, CURVE_STEP_DEG).map((longitudeDeg) =>

@@ -34,7 +34,8 @@ export const createFramePresenter = (
 
     presentFrame(frameTimeMs, drawScene) {
       nextProbeTimeMs ??= frameTimeMs + PROBE_INTERVAL_MS;
-      const isProbeFrame = frameTimeMs >= nextProbeTimeMs;
+      // A browser has no flushEXP and needs no probe: it delays animation frames by itself.
+      const isProbeFrame = gl.flushEXP !== undefined && frameTimeMs >= nextProbeTimeMs;
       // Earlier frames leave the queue first, so that the probe times this frame alone.
       if (isProbeFrame) waitForGpu();
       drawScene();
