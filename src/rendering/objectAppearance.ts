@@ -34,7 +34,7 @@ export const computeDrawnDirection = (
         view.camera,
       );
 
-/** Returns the radius of the dot, disc, symbol or lines of `object`, which is drawn at `direction`. */
+/** Returns the radius of the dot, disc, symbol or lines of `object`, drawn at `direction`. */
 export const computeDrawnRadiusPt = (
   object: SkyObject,
   direction: Vector3,

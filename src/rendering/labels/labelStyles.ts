@@ -2,7 +2,7 @@ import type { Color } from 'three';
 
 import { parseColor, SELECTION_COLOR } from '../color';
 
-/** A side of the anchor (x right, y down, each from −1 to 1), and extra distance in line heights. */
+/** A side of the anchor (x right, y down, from −1 to 1), and extra distance in line heights. */
 export interface LabelSlot {
   x: number;
   y: number;

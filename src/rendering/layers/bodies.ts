@@ -12,7 +12,7 @@ import {
 
 import type { BodyId } from '@/types/catalog';
 
-import { BODY_ATLAS_ROWS, type BodyAtlasRow } from '../bodies/bodyAtlas';
+import { BODY_ATLAS_ROWS } from '../bodies/bodyAtlas';
 import { getExtentRatio } from '../bodies/discSize';
 import { parseColor } from '../color';
 import { isInViewport } from '../projection';
@@ -47,7 +47,7 @@ const computeHalo = ({ body, state, direction }: DrawnBody, view: SkyView): Halo
     return { brightness: 0.3 * state.illuminatedFraction ** 0.7, widthPt: 44 };
   }
   const weight = 1 - smoothstep(state.magnitude, -6, 4);
-  return { brightness: 0.62 * weight, widthPt: lerp(8, 32, weight) };
+  return { brightness: 0.85 * weight ** 1.5, widthPt: lerp(8, 32, weight) };
 };
 
 /** The Sun, the Moon and the planets: one quad each, which holds the sphere and its halo. */
@@ -77,13 +77,14 @@ export const createBodyLayer = ({ catalog, textures, sharedUniforms }: LayerCont
     if (opacity === 0 || !isInViewport(screenPosition, view.camera.viewport, extentPt)) return;
 
     const { sunDirection, northPole, primeMeridian } = drawnBody.state;
+    const atlasRow = BODY_ATLAS_ROWS.findIndex((row) => row === body.id);
     const { r, g, b } = haloColors.get(body)!;
     // prettier-ignore
     values.set([
       direction.x, direction.y, direction.z, radiusPt,
       sunDirection.x, sunDirection.y, sunDirection.z, opacity,
       northPole.x, northPole.y, northPole.z, OBLATENESS_RATIOS[body.id] ?? 1,
-      primeMeridian.x, primeMeridian.y, primeMeridian.z, BODY_ATLAS_ROWS.indexOf(body.id as BodyAtlasRow),
+      primeMeridian.x, primeMeridian.y, primeMeridian.z, atlasRow,
       r * brightness, g * brightness, b * brightness, extentPt,
     ], geometry.instanceCount * INSTANCE_STRIDE);
     geometry.instanceCount += 1;

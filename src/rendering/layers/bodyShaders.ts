@@ -3,7 +3,7 @@ import { formatFloat } from '../shaders/glsl';
 import { SKY_COLOR_CHUNK } from '../shaders/skyColorChunk';
 import type { LayerShaders } from './layer';
 
-/** The Sun has no map, so `indexOf` gives it this row. */
+/** The Sun has no map, so `findIndex` gives it this row. */
 const SUN_ROW = -1;
 
 const vertexShader = /* glsl */ `
@@ -94,13 +94,18 @@ vec4 shadeSphere(vec3 normal, float row, float radiusPx) {
   float incidence = dot(normal, lightDirection);
   float litShare = clamp(incidence * radiusPx + 0.5, 0.0, 1.0);
   float light = max(incidence, 0.0);
-  if (row != MOON_ROW) return vec4(albedo * litShare * (0.45 + 0.7 * sqrt(light)), litShare);
+  if (row != MOON_ROW) {
+    // A planet with a bright halo stays bright up to its terminator, as a crescent Venus does.
+    float terminatorBrightness = max(haloShape.r, 0.45);
+    return vec4(albedo * litShare * mix(terminatorBrightness, 1.15, sqrt(light)), litShare);
+  }
 
   // Lommel-Seeliger law: the full Moon is as bright at its limb as at its center.
   float reflectance = 0.75 + 0.75 * sqrt(min(2.0 * light / (light + normal.z + 1e-3), 1.2));
   // Earthshine is strongest at new Moon, and lost in a bright sky.
   float earthshine = (0.12 - 0.1 * lightDirection.z) * max(1.0 - 2.0 * skyColorAndRadiusPx.g, 0.0);
-  return vec4(albedo * mix(earthshine * vec3(0.8, 0.9, 1.1), vec3(reflectance), litShare), litShare);
+  vec3 earthshineColor = earthshine * vec3(0.8, 0.9, 1.1);
+  return vec4(albedo * mix(earthshineColor, vec3(reflectance), litShare), litShare);
 }
 
 float computeEllipseCoverage(vec2 point, vec2 semiAxes, float radiusPx) {
@@ -137,10 +142,12 @@ void main() {
     vec3 normal = vec3(spherePoint / max(radius, 1.0), sqrt(max(1.0 - radius * radius, 0.0)));
 
     // The disc is opaque, and the sky's own light lies in front of it.
-    vec4 surface = row == SUN_ROW ? vec4(shadeSun(normal), 1.0) : shadeSphere(normal, row, radiusPx);
+    vec4 surface =
+      row == SUN_ROW ? vec4(shadeSun(normal), 1.0) : shadeSphere(normal, row, radiusPx);
     vec3 light = min(tint * surface.rgb, 1.0);
     light += haloColor * mix(0.3, 0.8, surface.a) * (1.0 - light);
-    vec3 discColor = light + skyColor * (1.0 - (row == SUN_ROW ? light : vec3(max(light.r, light.b))));
+    vec3 discColor =
+      light + skyColor * (1.0 - (row == SUN_ROW ? light : vec3(max(light.r, light.b))));
     color = mix(color, vec4(discColor, 1.0), coverage);
 
     if (row == SATURN_ROW) {

@@ -60,7 +60,8 @@ void main() {
   offsetPt = corner.xy * (semiAxesPt + 1.5);
 
   vec2 screenOffsetPt = mat2(screenAxis, -screenAxis.y, screenAxis.x) * offsetPt;
-  gl_Position = opacity > 0.0 ? computeClipPosition(viewDirection, screenOffsetPt) : CULLED_POSITION;
+  gl_Position =
+    opacity > 0.0 ? computeClipPosition(viewDirection, screenOffsetPt) : CULLED_POSITION;
 }
 `;
 

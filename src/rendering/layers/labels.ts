@@ -39,7 +39,8 @@ flat out vec4 color;
 flat out vec2 edge; // Pixels per unit of the distance field, and the outline's opacity.
 
 const vec2 CELL_COUNTS = vec2(${GLYPH_ATLAS.columnCount}, ${GLYPH_ATLAS.rowCount});
-const vec2 CELL_SIZE_EM = vec2(${formatEm(GLYPH_ATLAS.cellWidthPx)}, ${formatEm(GLYPH_ATLAS.cellHeightPx)});
+const vec2 CELL_SIZE_EM =
+  vec2(${formatEm(GLYPH_ATLAS.cellWidthPx)}, ${formatEm(GLYPH_ATLAS.cellHeightPx)});
 const float PADDING_EM = ${formatEm(GLYPH_ATLAS.paddingPx)};
 // From the top of a cell to the middle of a capital letter.
 const float MIDLINE_EM = ${formatEm(GLYPH_ATLAS.baselinePx)} - 0.36;

@@ -26,13 +26,14 @@ flat out float treeCount;
 // The share of an object's light that shows through the ground.
 const float TRANSMITTANCE = 0.2;
 // Keeps the ridges apart at night and without an atmosphere.
-const vec3 MIN_HAZE_COLOR = vec3(0.06, 0.08, 0.125);
+const vec3 MIN_HAZE_COLOR = vec3(0.07, 0.096, 0.15);
 const vec3 HILLTOP_TINT = vec3(1.4, 1.2, 1.05);
 const vec3 VALLEY_TINT = vec3(0.72, 0.82, 0.8);
 const vec3 TREE_TINT = vec3(0.38, 0.58, 0.7);
 
 float computeWaves(float azimuthRad, float ridge, vec3 harmonics, vec3 phaseSteps) {
-  vec3 cycleCounts = floor(harmonics * (1.0 + 0.3 * (${formatFloat(RIDGE_COUNT - 1)} - ridge)) + 0.01);
+  vec3 cycleCounts =
+    floor(harmonics * (1.0 + 0.3 * (${formatFloat(RIDGE_COUNT - 1)} - ridge)) + 0.01);
   return dot(sin(cycleCounts * azimuthRad + phaseSteps * (ridge + 1.0)), vec3(0.55, 0.3, 0.15));
 }
 
@@ -76,13 +77,15 @@ void main() {
   // The crest band holds the trees, and never reaches the ridge behind.
   treeCount = floor(360.0 / (0.14 * computeRidgeScaleDeg(ridge) + 0.25));
   float spacingDeg = 360.0 / treeCount;
-  float headroomDeg = ridge == 0.0 ? 90.0 : computeRidgeAltitudeDeg(azimuthRad, ridge - 1.0) - ridgeDeg;
+  float headroomDeg =
+    ridge == 0.0 ? 90.0 : computeRidgeAltitudeDeg(azimuthRad, ridge - 1.0) - ridgeDeg;
   float crestDeg = min(0.3 + 1.45 * spacingDeg * sqrt(forest), headroomDeg);
   float altitudeDeg = level < 0.0 ? ridgeDeg + crestDeg : mix(ridgeDeg, -90.0, level);
 
   vec2 bearing = vec2(sin(azimuthRad), cos(azimuthRad));
   vec3 skyColor = computeSkyColor(vec3(bearing, 0.01));
-  vec3 hillTint = mix(mix(TREE_TINT, HILLTOP_TINT, min(ridge / 3.0, 1.0)), TREE_TINT, sqrt(max(level, 0.0)));
+  vec3 hillTint =
+    mix(mix(TREE_TINT, HILLTOP_TINT, min(ridge / 3.0, 1.0)), TREE_TINT, sqrt(max(level, 0.0)));
   vec3 leakedColor = TRANSMITTANCE * skyColor * computeSkyWeight(radians(altitudeDeg));
   ridgeColor = computeBlendColor(computeLandColor(skyColor, hillTint, ridge, 0.0), leakedColor);
   treeColor = computeBlendColor(computeLandColor(skyColor, TREE_TINT, ridge, 0.0), leakedColor).rgb;
@@ -135,7 +138,8 @@ float measureTreeRow(float rowX, float maxHeight) {
   float tier = fract(6.0 * depth);
   float conifer = depth * (0.16 + 0.11 * min(tier, 5.0 - 5.0 * tier)) - point.x;
   // Two rounded lobes, of which the lower is the wider.
-  float broadleaf = max(0.17 - distance(point, vec2(0.0, 0.38)), 0.17 - distance(point, vec2(0.1, 0.16)));
+  float broadleaf =
+    max(0.17 - distance(point, vec2(0.0, 0.38)), 0.17 - distance(point, vec2(0.1, 0.16)));
   return height * (random.y < 0.7 ? conifer : broadleaf);
 }
 

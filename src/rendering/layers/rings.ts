@@ -32,7 +32,8 @@ void main() {
   ring = isMarker
     ? vec3(markerRadiusPt, 2.5, starDotOpacity)
     : vec3(projectionScalePt * radians(diameterDeg) / 4.0, -2.0, 0.0);
-  color = isMarker ? vec4(selectionColor, sign(markerRadiusPt)) : vec4(FINDER_COLOR, 0.7 * finderOpacity);
+  color =
+    isMarker ? vec4(selectionColor, sign(markerRadiusPt)) : vec4(FINDER_COLOR, 0.7 * finderOpacity);
   offsetPt = position.xy * (ring.x + 3.0);
   vec3 viewDirection = isMarker ? horizontalToView * markerDirection : vec3(0.0, 0.0, -1.0);
   gl_Position = color.a > 0.0 ? computeClipPosition(viewDirection, offsetPt) : CULLED_POSITION;
@@ -57,7 +58,8 @@ void main() {
   // A dark rim keeps the ring visible against a bright sky.
   float rim = 0.35 * computeCoverage(insideArcPt + 1.0);
   float starDot = ring.z * computeCoverage(1.3 - distancePt);
-  fragmentColor = vec4(applyNightMode(color.rgb * arc + starDot), max(max(arc, rim), starDot)) * color.a;
+  fragmentColor =
+    vec4(applyNightMode(color.rgb * arc + starDot), max(max(arc, rim), starDot)) * color.a;
 }
 `;
 

@@ -44,12 +44,14 @@ void main() {
   float trueRadiusPx = computeStarRadiusPt(magnitude, zoomGainMag) * pixelRatio;
   float radiusPx = max(trueRadiusPx, MIN_RADIUS_PX);
   float peak = min(exp(0.52 * (3.9 - drawnMagnitude)), 3.0) * trueRadiusPx / radiusPx;
-  float glowWeight = (1.0 - smoothstep(-0.5, 4.0, drawnMagnitude)) * smoothstep(1.0, 5.0, contrastMag);
+  float glowWeight =
+    (1.0 - smoothstep(-0.5, 4.0, drawnMagnitude)) * smoothstep(1.0, 5.0, contrastMag);
   float extentPx = radiusPx * mix(1.35, 4.5, sqrt(glowWeight));
   core = vec2(peak * visibility, 1.0 / radiusPx);
   glow = vec2(0.5 * glowWeight, 1.0 / extentPx);
   // The eye sees little color in faint stars.
-  tint = mix(computeTint(starData.y), vec3(0.86, 0.9, 1.0), 0.5 * smoothstep(2.5, 6.0, drawnMagnitude));
+  tint =
+    mix(computeTint(starData.y), vec3(0.86, 0.9, 1.0), 0.5 * smoothstep(2.5, 6.0, drawnMagnitude));
 
   // Some GPUs drop a point whose center is off the screen, and they round its position
   // differently. So the point is kept on the screen, and the profile is measured from centerPx.
