@@ -3,6 +3,7 @@ import {
   expectViewDirection,
   openApp,
   openTab,
+  pickSearchResult,
   restartApp,
   tapButton,
 } from './support/app';
@@ -10,9 +11,7 @@ import { expectOnlyRed } from './support/pixels';
 import { expect, test } from './support/test';
 
 const openObjectSheet = async (page, name: string) => {
-  await tapButton(page, 'Search');
-  await page.getByRole('textbox').fill(name);
-  await page.getByRole('dialog').getByText(name, { exact: true }).first().tap();
+  await pickSearchResult(page, name);
   await page.getByRole('group', { name: 'Marked object' }).getByRole('button', { name }).tap();
   const sheet = page.getByRole('dialog', { name });
   await expect(sheet.getByRole('heading', { name })).toBeInViewport();

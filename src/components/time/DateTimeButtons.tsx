@@ -7,7 +7,7 @@ import { Typography } from '@/components/Typography';
 import type { DateTimeField } from '@/helpers/timeSteps';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
-const FIELD_CLASSES = 'justify-center rounded-lg border border-outline bg-input px-2.5';
+const FIELD_CLASSES = 'justify-center rounded-lg border border-outline bg-input px-2';
 /** Keeps the width steady during playback. */
 const TABULAR_DIGITS: TextStyle = { fontVariant: ['tabular-nums'] };
 
@@ -23,7 +23,7 @@ export const DateTimeButtons = ({ utcMs, onOpenPicker }: DateTimeButtonsProps): 
   const date = formatDate(utcMs);
   const time = formatTime(utcMs);
   return (
-    <View className="flex-row flex-wrap gap-1.5">
+    <View className="flex-row flex-wrap gap-1">
       <Touchable
         aria-label={t('changeDate', { date })}
         className={FIELD_CLASSES}

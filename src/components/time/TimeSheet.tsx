@@ -35,13 +35,14 @@ export const TimeSheet = (): ReactElement => {
     setPickerField(field);
   };
   const dateTimeButtons = <DateTimeButtons utcMs={utcMs} onOpenPicker={openPicker} />;
+  const headerButtons = fitsInHeader && <View className="max-w-[60%]">{dateTimeButtons}</View>;
   const doneButton = <Button label={t('picker.done')} onPress={() => setPickerField(null)} />;
 
   return (
     <Sheet
       title={t('title')}
       subtitle={formatUtcOffset(utcMs)}
-      headerAction={pickerField ? doneButton : fitsInHeader && dateTimeButtons}
+      headerAction={pickerField ? doneButton : headerButtons}
       maxHeightFraction={MAX_HEIGHT_FRACTION}
       onClosed={() => closeSheet('time')}
     >
