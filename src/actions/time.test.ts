@@ -1,6 +1,7 @@
 import { useTimeStore } from '@/stores/time.store';
 
 import {
+  clampManualTime,
   getSkyUtcMs,
   pausePlayback,
   returnToLiveTime,
@@ -46,6 +47,12 @@ describe('manual time', () => {
       expect(getSkyUtc()).toBe(startUtc);
     },
   );
+
+  it('stays within 2100 after a change to a zone that is further east', () => {
+    setManualTime(Date.parse('2100-12-31T23:00Z'), 'UTC');
+    clampManualTime(clock, 'Asia/Tokyo');
+    expect(getSkyUtc()).toBe('2100-12-31T14:59Z');
+  });
 
   it('stops a day step at the end of 2100', () => {
     setManualTime(Date.parse('2100-12-31T12:00Z'), 'UTC');

@@ -34,6 +34,11 @@ export const setManualTime = (utcMs: number, timeZone: string): void => {
   useTimeStore.setState({ live: false, utc, playback: null });
 };
 
+/** The supported years begin and end at different instants in each zone. */
+export const clampManualTime = (clock: Clock, timeZone: string): void => {
+  if (!useTimeStore.getState().live) setManualTime(getSkyUtcMs(clock), timeZone);
+};
+
 export const stepMinutes = (clock: Clock, minuteCount: number, timeZone: string): void =>
   setManualTime(getSkyUtcMs(clock) + minuteCount * MINUTE_MS, timeZone);
 

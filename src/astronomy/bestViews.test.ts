@@ -62,6 +62,12 @@ it.each([
   expect(listIds(views)).toEqual(expectedIds);
 });
 
+it('leaves out the Pleiades in July, when they stand high only at dawn', () => {
+  const julyNight = computeNight(Date.parse('2027-07-10T22:00Z'), MADRID);
+
+  expect(listIds(listBestDeepSkyObjects(catalog, julyNight, MADRID))).not.toContain('M45');
+});
+
 it('recommends nothing in the polar day', () => {
   const polarDay = computeNight(Date.parse('2027-06-21T22:00Z'), TROMSO);
 

@@ -34,7 +34,7 @@ const listViewingPeriods = (
   if (night.kind === 'polarDay') return [];
   if (object.kind === 'deepSky') {
     const isDiffuse = object.type !== 'openCluster' && object.type !== 'starGroup';
-    return [...(isDiffuse ? night.moonlessIntervals : []), astronomical, nautical];
+    return [...(isDiffuse ? night.moonlessIntervals : []), astronomical ?? nautical];
   }
   if (magnitude <= SUNSET_MAGNITUDE_LIMIT) return [civil ?? night.span];
   if (magnitude <= CIVIL_DUSK_MAGNITUDE_LIMIT) return [nautical, civil];

@@ -28,13 +28,15 @@ export const Notice = ({ message, icon, actions = [], onDismiss }: NoticeProps):
         <Typography variant="detail" className="shrink grow py-3">
           {message}
         </Typography>
-        {actions.map(({ label, onPress }) => (
-          <Touchable key={label} className="justify-center pr-2" onPress={onPress}>
-            <Typography variant="label" color="accent">
-              {label}
-            </Typography>
-          </Touchable>
-        ))}
+        <View className="max-w-full flex-row flex-wrap gap-x-2">
+          {actions.map(({ label, onPress }) => (
+            <Touchable key={label} className="justify-center pr-2" onPress={onPress}>
+              <Typography variant="label" color="accent">
+                {label}
+              </Typography>
+            </Touchable>
+          ))}
+        </View>
       </View>
       {onDismiss && <IconButton icon="close" label={t('dismiss')} onPress={onDismiss} />}
     </View>

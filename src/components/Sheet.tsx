@@ -14,13 +14,15 @@ import { SheetHeader } from './SheetHeader';
 import { IsInsideSheetContext } from './Touchable';
 
 const ANIMATION_MS = 220;
-const LANDSCAPE_WIDTH_PT = 440;
+const LANDSCAPE_WIDTH_PT = 380;
 const LANDSCAPE_LIST_WIDTH_PT = 620;
 const TOP_MARGIN_PT = 12;
 
 interface SheetProps<Item> {
   title: string;
   subtitle?: string;
+  /** Read by a screen reader when the sheet opens, in place of the title and subtitle. */
+  spokenTitle?: string;
   /** A control beside the close button. */
   headerAction?: ReactNode;
   /** Fixed above the scrolling content. */
@@ -42,6 +44,7 @@ interface SheetProps<Item> {
 const SheetPanel = <Item,>({
   title,
   subtitle,
+  spokenTitle,
   headerAction,
   toolbar,
   footer,
@@ -106,6 +109,7 @@ const SheetPanel = <Item,>({
               <SheetHeader
                 title={title}
                 subtitle={subtitle}
+                spokenTitle={spokenTitle}
                 action={headerAction}
                 titleRef={titleRef}
                 onClose={() => modalizeRef.current?.close()}

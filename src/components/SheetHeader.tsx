@@ -8,6 +8,7 @@ import { Typography } from './Typography';
 interface SheetHeaderProps {
   title: string;
   subtitle?: string;
+  spokenTitle?: string;
   action?: ReactNode;
   titleRef: Ref<View>;
   onClose: () => void;
@@ -16,6 +17,7 @@ interface SheetHeaderProps {
 export const SheetHeader = ({
   title,
   subtitle,
+  spokenTitle,
   action,
   titleRef,
   onClose,
@@ -23,7 +25,13 @@ export const SheetHeader = ({
   const { t } = useTranslation();
   return (
     <View className="flex-row items-center pb-2 pl-4 pr-1 pt-4">
-      <View ref={titleRef} accessible tabIndex={-1} className="flex-1 outline-none">
+      <View
+        ref={titleRef}
+        accessible
+        aria-label={spokenTitle}
+        tabIndex={-1}
+        className="flex-1 outline-none"
+      >
         <Typography role="heading" variant="heading">
           {title}
         </Typography>

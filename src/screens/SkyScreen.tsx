@@ -2,13 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 import { type LayoutChangeEvent, PixelRatio, View } from 'react-native';
 
-import { pausePlayback } from '@/actions/time';
+import { clampManualTime, pausePlayback } from '@/actions/time';
 import { Reticle } from '@/components/sky/Reticle';
 import { SkyOverlay } from '@/components/sky/SkyOverlay';
 import { SkySheets } from '@/components/sky/SkySheets';
 import { SkyView } from '@/components/sky/SkyView';
 import { useCamera } from '@/hooks/useCamera';
 import { useIsSkyVisible } from '@/hooks/useIsSkyVisible';
+import { useObserver } from '@/hooks/useObserver';
 import { useOrientationTracker } from '@/hooks/useOrientationTracker';
 import { useServices } from '@/hooks/useServices';
 import { useTrackingMode } from '@/hooks/useTrackingMode';
@@ -16,6 +17,7 @@ import type { Viewport } from '@/rendering/types';
 
 export const SkyScreen = (): ReactElement => {
   const { clock, wakeLock } = useServices();
+  const { timeZone } = useObserver();
   const isFocused = useIsFocused();
   const isVisible = useIsSkyVisible();
   const isTracking = useTrackingMode() === 'tracking';
@@ -28,6 +30,8 @@ export const SkyScreen = (): ReactElement => {
   useEffect(() => {
     if (!isVisible) pausePlayback(clock);
   }, [clock, isVisible]);
+
+  useEffect(() => clampManualTime(clock, timeZone), [clock, timeZone]);
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A screen under another one may be laid out with no size.

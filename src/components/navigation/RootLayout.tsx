@@ -4,22 +4,19 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useReducedMotion } from 'react-native-reanimated';
 
 import { ToastHost } from '@/components/ToastHost';
+import { useStackOptions } from '@/hooks/useStackOptions';
 import { useStartup } from '@/hooks/useStartup';
-import { useSettingsStore } from '@/stores/settings.store';
 import { useSkyDataStore } from '@/stores/skyData.store';
 import { ThemeProvider } from '@/theme/ThemeProvider';
 
 const RootStack = (): ReactElement => {
   const isCatalogLoaded = useSkyDataStore((skyData) => skyData.catalog !== null);
-  const isNightMode = useSettingsStore((settings) => settings.nightMode);
-  // The system shades its transitions in colors that the app cannot set.
-  const animation = useReducedMotion() || isNightMode ? 'none' : 'default';
+  const stackOptions = useStackOptions();
 
   return (
-    <Stack screenOptions={{ headerShown: false, animation, autoHideHomeIndicator: isNightMode }}>
+    <Stack screenOptions={stackOptions}>
       <Stack.Protected guard={isCatalogLoaded}>
         <Stack.Screen name="(tabs)" options={{ animation: 'none' }} />
         <Stack.Screen name="place" />

@@ -49,6 +49,7 @@ const FavoriteButton = ({ object }: { object: SkyObject }): ReactElement => {
 };
 
 export const ObjectSheet = ({ object }: { object: SkyObject }): ReactElement => {
+  const { t } = useTranslation('object');
   const { clock } = useServices();
   const catalog = useCatalog();
   const observer = useObserver();
@@ -60,14 +61,22 @@ export const ObjectSheet = ({ object }: { object: SkyObject }): ReactElement => 
     [catalog, object, utcMs, observer],
   );
   const isSun = getObjectType(object) === 'sun';
+  const name = getObjectName(object);
+  const type = getTypeLabel(object);
 
   // During playback the values could not be read, and a time would change under the finger.
   useEffect(() => pausePlayback(clock), [clock]);
 
   return (
     <Sheet
-      title={getObjectName(object)}
-      subtitle={getTypeLabel(object)}
+      title={name}
+      subtitle={type}
+      spokenTitle={t('spokenPosition', {
+        name,
+        type,
+        altitudeDeg: Math.round(details.position.altitudeDeg),
+        azimuthDeg: Math.round(details.position.azimuthDeg) % 360,
+      })}
       headerAction={<FavoriteButton object={object} />}
       maxHeightFraction={MAX_HEIGHT_FRACTION * fontScale}
       onClosed={() => closeSheet('object')}

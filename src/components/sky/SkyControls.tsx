@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { openSheet } from '@/actions/sheets';
@@ -11,15 +11,22 @@ import { CompassButton } from './CompassButton';
 import { Readout } from './Readout';
 import { ToggleBar } from './ToggleBar';
 
+interface SkyControlsProps {
+  camera: Camera;
+  /** Stands between the readout and the buttons. */
+  centerContent: ReactNode;
+}
+
 /** The readout, the round buttons and the toggle bar, at the bottom of the sky. */
-export const SkyControls = ({ camera }: { camera: Camera }): ReactElement => {
+export const SkyControls = ({ camera, centerContent }: SkyControlsProps): ReactElement => {
   const { t } = useTranslation('sky');
   const [isBarExpanded, setIsBarExpanded] = useState(true);
   return (
     <>
       <PassThroughView className="flex-row flex-wrap items-center gap-2">
         <Readout camera={camera} />
-        <PassThroughView className="grow flex-row justify-end gap-2">
+        {centerContent && <PassThroughView className="flex-1">{centerContent}</PassThroughView>}
+        <PassThroughView className="ml-auto flex-row gap-1.5">
           {!isBarExpanded && (
             <FloatingButton
               label={t('showSwitches')}

@@ -6,6 +6,7 @@ import type { Camera } from '@/camera/camera';
 import { LocationNotice } from '@/components/location/LocationNotice';
 import { PassThroughView } from '@/components/PassThroughView';
 import { SensorNotices } from '@/components/sensors/SensorNotices';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useTabBarInsets } from '@/hooks/useTabBarInsets';
 import type { OrientationTracker } from '@/orientation/orientationTracker';
 import type { Viewport } from '@/rendering/types';
@@ -30,6 +31,8 @@ export const SkyOverlay = ({ camera, tracker, viewport }: SkyOverlayProps): Reac
   const tabBar = useTabBarInsets();
   const selectedObject = useViewStore((view) => view.selectedObject);
   const [uncoveredArea, setUncoveredArea] = useState<LayoutRectangle | null>(null);
+  const isLandscape = useIsLandscape();
+  const selectionPill = selectedObject && <SelectionPill object={selectedObject} />;
 
   return (
     <PassThroughView
@@ -42,6 +45,7 @@ export const SkyOverlay = ({ camera, tracker, viewport }: SkyOverlayProps): Reac
       }}
     >
       <TopStrip />
+      {!isLandscape && selectionPill}
       <LocationNotice />
       <SensorNotices tracker={tracker} />
       <View
@@ -57,8 +61,7 @@ export const SkyOverlay = ({ camera, tracker, viewport }: SkyOverlayProps): Reac
           />
         )}
       </View>
-      {selectedObject && <SelectionPill object={selectedObject} />}
-      <SkyControls camera={camera} />
+      <SkyControls camera={camera} centerContent={isLandscape && selectionPill} />
     </PassThroughView>
   );
 };
