@@ -10,7 +10,7 @@ const E2E_BASE_URL = process.env.E2E_BASE_URL;
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'test-results/e2e',
-  reporter: 'list',
+  reporter: [['list'], ['json', { outputFile: 'test-results/playwright.json' }]],
   fullyParallel: true,
   workers: 2,
   timeout: 180_000,

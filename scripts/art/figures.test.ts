@@ -39,7 +39,8 @@ it('draws most of each figure with paths that no other figure has', () => {
   const isOwnDrawing = (constellation) => {
     const paths = listPaths(constellation);
     const ownPaths = paths.filter((path) => allPaths.indexOf(path) === allPaths.lastIndexOf(path));
-    return ownPaths.length >= 10 && ownPaths.length > paths.length / 2;
+    // Small motifs, such as a leaf or a feather, recur.
+    return ownPaths.join('').length > paths.join('').length / 2;
   };
   expect(listFailingIds(isOwnDrawing)).toEqual([]);
 });

@@ -2,9 +2,6 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
 import { BackHandler, FlatList } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-
-import { SkyView } from '@/components/sky/SkyView';
 
 import { createMemoryStorage } from '../../dev/createMemoryStorage';
 import {
@@ -15,6 +12,12 @@ import {
   mountApp,
   renderApp,
 } from '../../dev/testing/renderApp';
+import {
+  dragSky,
+  getGestureCallbacks,
+  listSkyGestures,
+  tapSky,
+} from '../../dev/testing/skyGestures';
 
 const SIRIUS_DIRECTION = { altitudeDeg: 29.9, azimuthDeg: 157.6 };
 
@@ -25,19 +28,8 @@ const pressControl = async (name, role = 'button') => {
 
 const getReadout = () => screen.getByLabelText('View direction');
 
-const listSkyGestures = () =>
-  screen.UNSAFE_getByType(SkyView).findByType(GestureDetector).props.gesture.toGestureArray();
-
-const getGestureCallbacks = (handlerName) =>
-  listSkyGestures().find((gesture) => gesture.handlerName === handlerName).handlers;
-
 const dragSkyRight = async (distancePt) => {
-  const { onBegin, onUpdate, onEnd } = getGestureCallbacks('PanGestureHandler');
-  act(() => {
-    onBegin({ x: 200, y: 400 });
-    onUpdate({ x: 200 + distancePt, y: 400 });
-    onEnd({ velocityX: 0, velocityY: 0 }, true);
-  });
+  dragSky({ x: 200, y: 400 }, { x: 200 + distancePt, y: 400 });
   await advanceTime(800);
 };
 
@@ -98,7 +90,7 @@ describe('gestures', () => {
 
   it('open the sheet of a tapped star', async () => {
     await renderApp(SIRIUS_DIRECTION);
-    act(() => getGestureCallbacks('TapGestureHandler').onStart({ x: 205, y: 404 }));
+    tapSky({ x: 205, y: 404 });
     await advanceTime(50);
     expect(screen.getByRole('heading', { name: 'Sirius' })).toBeOnTheScreen();
   });
@@ -124,7 +116,7 @@ describe('gestures', () => {
 
   it('store the field of view when a pinch ends', async () => {
     const { storage } = await renderApp();
-    const { onChange, onEnd } = getGestureCallbacks('PinchGestureHandler');
+    const { onChange, onEnd } = getGestureCallbacks('Pinch');
     await act(async () => onChange({ scaleChange: 10 }));
     expect(storage.entries.has('settings')).toBe(false);
     await act(async () => onEnd());

@@ -4,8 +4,11 @@ import { expoAssetSource } from './expoAssetSource';
 
 const mockCopyAsset = jest.fn();
 
+// The wrapper of the native module, which the package does not export.
+jest.mock('../../../node_modules/expo-asset/build/ExpoAsset', () => ({
+  downloadAsync: (uri) => mockCopyAsset(uri),
+}));
 jest.mock('./assetModules', () => ({ DATA_MODULES: { stars: 1 }, TEXTURE_MODULES: { art: 2 } }));
-jest.mock('expo-asset/build/ExpoAsset', () => ({ downloadAsync: (uri) => mockCopyAsset(uri) }));
 jest.mock('expo-file-system', () => ({
   File: jest.fn((uri) => ({ text: async () => `text of ${uri}` })),
 }));
