@@ -11,7 +11,7 @@ import type { GeoPosition } from '@/types/place';
 import { clearSelection } from './selection';
 import { closeSheet } from './sheets';
 import { returnToLiveTime } from './time';
-import { showToast } from './toast';
+import { dismissToast, showToast } from './toast';
 import { resumeTracking } from './viewMode';
 
 /** Begins the aiming step. Nothing stays marked: the user aims at the sky, not at the map. */
@@ -33,11 +33,11 @@ export const confirmAlignment = (
   physicalPosition: GeoPosition,
 ): void => {
   const position = computeObjectPosition(target, clock.getNowMs(), physicalPosition);
-  const name = getObjectName(target);
   if (tracker.alignTo(position)) {
     useTrackingStore.setState({ alignmentTarget: null, alignmentStatus: 'aligned' });
-    showToast({ message: i18n.t('sensors:align.done', { name }) });
+    dismissToast();
   } else {
+    const name = getObjectName(target);
     const altitudeDeg = Math.round(position.altitudeDeg);
     showToast({ message: i18n.t('sensors:align.notAimed', { name, altitudeDeg }) });
   }

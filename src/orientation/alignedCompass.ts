@@ -2,7 +2,8 @@ import { MathUtils, Quaternion, Vector3 } from 'three';
 
 import type { AttitudeFilter } from './attitudeFilter';
 import { computeLowPassWeight } from './lowPass';
-import { computeAzimuthRad, wrapAngleRad, Z_AXIS } from './rotation';
+import { computeAzimuthRad, Z_AXIS } from './rotation';
+import { NOMINAL_INTERVAL_S } from './sampleTimeline';
 
 const { DEG2RAD } = MathUtils;
 
@@ -16,9 +17,10 @@ const SETTLING_DURATION_S = 1.5;
 const ALIGNED_NOISE_DEG_ROOT_S = 0.3;
 /** Each degree per second of turning adds this noise, as the magnetometer's latency is uncertain. */
 const NOISE_PER_RATE_S_ROOT_S = 0.1;
-/** Beyond either limit the field has changed: gyroscope drift explains neither. */
-const MAX_COMPONENT_CHANGE_UT = 1.2;
-const MAX_AZIMUTH_CHANGE_DEG = 3;
+/** Noise moves the mean by less than this times the root of the sample interval: 1.3 µT at 60 Hz. */
+const NOISE_TOLERANCE_UT_PER_ROOT_S = 10;
+/** The magnetometer's latency is uncertain by this much, which displaces the field in a turn. */
+const LATENCY_TOLERANCE_S = 0.03;
 /** A compass error that depends on the pose changes by about 1° over this turn. */
 const MAX_TURN_DEG = 2;
 
@@ -41,6 +43,8 @@ export class AlignedCompass {
   private readonly referenceUt = new Vector3();
   private readonly meanUt = new Vector3();
   private readonly referenceAttitude = new Quaternion();
+  private meanRateRadPerS = 0;
+  /** Assumed until the field first differs from the reference. */
   private isErrorConstant = true;
   private phase: Phase = 'holding';
   private phaseAgeS = 0;
@@ -67,7 +71,9 @@ export class AlignedCompass {
 
   /** Call for every sample, so that the mean is ready when the user aligns. */
   addField(fieldUt: Vector3, elapsedS: number): void {
-    this.meanUt.lerp(fieldUt, computeLowPassWeight(elapsedS, MEAN_TIME_CONSTANT_S));
+    const weight = computeLowPassWeight(elapsedS, MEAN_TIME_CONSTANT_S);
+    this.meanUt.lerp(fieldUt, weight);
+    this.meanRateRadPerS += weight * (this.filter.rateRadPerS.length() - this.meanRateRadPerS);
     this.phaseAgeS += elapsedS;
   }
 
@@ -76,7 +82,7 @@ export class AlignedCompass {
     const isSettled = this.phaseAgeS >= SETTLING_DURATION_S;
     if (this.phase === 'resuming' && isSettled) this.startHolding();
 
-    if (this.phase !== 'resuming' && this.isReferenceStale()) {
+    if (this.phase !== 'resuming' && this.isReferenceStale(elapsedS)) {
       this.isErrorConstant = false;
       this.captureReference('changing');
     } else if (this.phase !== 'changing') {
@@ -100,19 +106,13 @@ export class AlignedCompass {
     this.captureReference('holding');
   }
 
-  private isReferenceStale(): boolean {
-    const { meanUt, referenceUt } = this;
-    const componentChangeUt = Math.hypot(
-      Math.hypot(meanUt.x, meanUt.y) - Math.hypot(referenceUt.x, referenceUt.y),
-      meanUt.z - referenceUt.z,
-    );
-    const azimuthChangeRad = wrapAngleRad(
-      computeAzimuthRad(meanUt) - this.getReferenceAzimuthRad(),
-    );
+  private isReferenceStale(sampleIntervalS: number): boolean {
+    const toleranceUt =
+      NOISE_TOLERANCE_UT_PER_ROOT_S * Math.sqrt(Math.max(NOMINAL_INTERVAL_S, sampleIntervalS)) +
+      LATENCY_TOLERANCE_S * this.meanRateRadPerS * this.referenceUt.length();
     const turnRad = this.referenceAttitude.angleTo(this.filter.deviceToHorizontal);
     return (
-      componentChangeUt > MAX_COMPONENT_CHANGE_UT ||
-      Math.abs(azimuthChangeRad) > MAX_AZIMUTH_CHANGE_DEG * DEG2RAD ||
+      this.meanUt.distanceTo(this.referenceUt) > toleranceUt ||
       (!this.isErrorConstant && turnRad > MAX_TURN_DEG * DEG2RAD)
     );
   }

@@ -97,6 +97,13 @@ describe.each(['android', 'ios'])('a noisy %s phone', (platform) => {
   );
 });
 
+it('turns to a recovered heading without a jump', () => {
+  const { frames } = createTrackerRig({ getField: disturbField(turnField(90), 0, 5) }).runFor(10);
+  const stepsDeg = frames.slice(1).map(({ errorDeg }, index) => frames[index].errorDeg - errorDeg);
+  expect(Math.max(...stepsDeg)).toBeLessThan(2);
+  expect(frames.at(-1).errorDeg).toBeLessThan(0.5);
+});
+
 describe('calibration request', () => {
   it('is not raised by a disturbance shorter than 3 s', () => {
     const rig = createTrackerRig({ getField: disturbField(DOUBLED_FIELD, 10, 20) });

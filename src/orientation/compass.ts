@@ -18,6 +18,12 @@ const RECOVERY_ANGLE_DEG = 30;
 const RECOVERY_DURATION_S = 3;
 /** Until then such samples are outliers, unless the heading is this uncertain anyway. */
 const OUTLIER_SIGMAS = 3;
+/** The longer a heading has held, the closer to the model a field must be to replace it. */
+const NEW_HEADING_MAX_DEVIATION_UT = 4;
+const OLD_HEADING_MAX_DEVIATION_UT = 1;
+const OLD_HEADING_AGE_S = 20;
+/** The view turns to a recovered heading over this time, instead of jumping. */
+const RECOVERY_TURN_DURATION_S = 1.4;
 /** With no gyroscope the heading follows the compass, trading noise against lag. */
 const DIRECT_HEADING_TIME_CONSTANT_S = 0.25;
 const DIRECT_HEADING_SIGMA_DEG = 4;
@@ -32,6 +38,7 @@ export class Compass {
   private hasHeading = false;
   private declinationRad = 0;
   private disagreementS = 0;
+  private recoveryTurnRad = 0;
 
   constructor(private readonly filter: AttitudeFilter) {
     this.alignment = new AlignedCompass(filter);
@@ -42,6 +49,12 @@ export class Compass {
     if (!this.alignment.isAligned) this.filter.turnHeading(this.declinationRad - declinationRad);
     this.declinationRad = declinationRad;
     this.fieldMonitor.model = model;
+  }
+
+  /** The part of the latest recovery that the filter has applied, but the view should not yet. */
+  getPendingTurnRad(): number {
+    const progress = MathUtils.smoothstep(this.headingAgeS, 0, RECOVERY_TURN_DURATION_S);
+    return this.recoveryTurnRad * (1 - progress);
   }
 
   /** Makes the next field set the heading. */
@@ -82,12 +95,19 @@ export class Compass {
     return (HEADING_NOISE_DEG_ROOT_S * DEG2RAD) ** 2 / (elapsedS * this.fieldMonitor.getWeight());
   }
 
+  private isFieldPlausible(): boolean {
+    const isOld = this.headingAgeS > OLD_HEADING_AGE_S;
+    const maxDeviationUt = isOld ? OLD_HEADING_MAX_DEVIATION_UT : NEW_HEADING_MAX_DEVIATION_UT;
+    return this.fieldMonitor.modelDeviationUt < maxDeviationUt;
+  }
+
   private initializeHeading(errorRad: number, elapsedS: number): void {
     const sigmaRad = Math.min(Math.PI, Math.sqrt(this.computeVariance(elapsedS)));
     this.filter.resetHeading(errorRad, sigmaRad);
     this.hasHeading = true;
     this.headingAgeS = 0;
     this.disagreementS = 0;
+    this.recoveryTurnRad = 0;
   }
 
   private correctHeading(errorRad: number, elapsedS: number): void {
@@ -96,10 +116,15 @@ export class Compass {
     filter.addHeadingUncertainty(TURN_NOISE_ROOT_S * turnRateRadPerS * Math.sqrt(elapsedS));
 
     const isDisagreeing = Math.abs(errorRad) > RECOVERY_ANGLE_DEG * DEG2RAD;
-    const isHeadingSuspect = isDisagreeing && this.fieldMonitor.isPlausible();
-    this.disagreementS = isHeadingSuspect ? this.disagreementS + elapsedS : 0;
+    const isHeadingSuspect = isDisagreeing && this.isFieldPlausible();
+    // Counting down, not resetting, keeps one noisy sample from restarting the wait.
+    this.disagreementS = Math.max(
+      0,
+      this.disagreementS + (isHeadingSuspect ? elapsedS : -elapsedS),
+    );
     if (this.disagreementS > RECOVERY_DURATION_S) {
       this.initializeHeading(errorRad, elapsedS);
+      this.recoveryTurnRad = errorRad;
     } else if (
       !isDisagreeing ||
       Math.abs(errorRad) < OUTLIER_SIGMAS * filter.getHeadingSigmaRad()

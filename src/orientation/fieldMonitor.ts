@@ -14,8 +14,6 @@ const LOCAL_AVERAGE_TIME_CONSTANT_S = 2;
 const DEVIATION_DECAY_TIME_CONSTANT_S = 2;
 /** The disturbance at which a sample has half its weight. */
 const DISTURBANCE_SCALE_UT = 4.5;
-/** Allows for the noise of a single sample. */
-const MAX_PLAUSIBLE_DEVIATION_UT = 2;
 /** A change this large between two samples is a recalibration by the operating system. */
 const RECALIBRATION_STEP_UT = 15;
 
@@ -25,9 +23,9 @@ export class FieldMonitor {
   model: MagneticModel | null = null;
   /** Difference between the latest intensity and the model's, as a fraction of the model's. */
   intensityErrorFraction = 0;
-
   /** Distance of the latest sample from the fields that the model allows. */
-  private modelDeviationUt = 0;
+  modelDeviationUt = 0;
+
   /** Recent peak of `modelDeviationUt` plus the distance from the local average. */
   private disturbanceUt = 0;
   /** `x` is the horizontal intensity and `y` the downward component. */
@@ -38,11 +36,6 @@ export class FieldMonitor {
   /** Returns how far the field can be trusted, from 0 to 1. */
   getWeight(): number {
     return 1 / (1 + (this.disturbanceUt / DISTURBANCE_SCALE_UT) ** 4);
-  }
-
-  /** Whether the latest sample could be the Earth's field. */
-  isPlausible(): boolean {
-    return this.modelDeviationUt < MAX_PLAUSIBLE_DEVIATION_UT;
   }
 
   /** `fieldUt` is in the horizontal frame. An infinite `elapsedS` discards the history. */

@@ -6,7 +6,7 @@ import type { Smoothing } from '@/types/settings';
 import { DisplaySmoother } from './displaySmoother';
 import { computeLowPassWeight } from './lowPass';
 import type { MagneticModel } from './magneticModel';
-import { rotateInDeviceFrame, Z_AXIS } from './rotation';
+import { rotateInDeviceFrame, rotateInHorizontalFrame, Z_AXIS } from './rotation';
 import { SensorFusion } from './sensorFusion';
 import { type ScreenRotationDeg, type SensorPlatform, type SensorSample } from './sensorSample';
 
@@ -129,6 +129,7 @@ export class OrientationTracker {
       fusion.attitudeTimestampS + MAX_EXTRAPOLATION_INTERVALS * fusion.gyroscopeIntervalS,
     );
     fusion.extrapolateAttitude(this.frameTimestampS, estimate);
+    rotateInHorizontalFrame(estimate, Z_AXIS, -fusion.compass.getPendingTurnRad());
     smoother.advanceAttitude(estimate, fusion.filter.rateRadPerS, elapsedS);
     const trailingWeight = computeLowPassWeight(elapsedS, REST_TIME_CONSTANT_S);
     this.trailingAttitude.slerp(smoother.deviceToHorizontal, trailingWeight);

@@ -14,7 +14,7 @@ export const AlignedChip = ({ onClear }: { onClear: () => void }): ReactElement 
       className="justify-center self-center"
       onPress={onClear}
     >
-      <View className="flex-row items-center rounded-xl bg-raised pr-2">
+      <View aria-live="polite" className="flex-row items-center rounded-xl bg-raised pr-2">
         <Chip label={t('align.aligned')} isActive />
         <Icon name="close" sizePt={16} />
       </View>
