@@ -9,7 +9,7 @@ import type { SceneOptions } from '../../../dev/testing/skyScene';
 import { createPicture } from './picture';
 
 /** Every request is answered by the route below; nothing listens here. */
-const ORIGIN = 'http://renderer.test';
+const ORIGIN = 'http://localhost';
 
 const findAssetPath = (pathname: string) => {
   const { dir, name } = path.parse(path.join(ASSETS_DIRECTORY, pathname));
