@@ -82,6 +82,11 @@ it('is cleared by a gap on a phone with no magnetometer', () => {
   expect(rig.tracker.isAligned()).toBe(false);
 });
 
+it('outlasts the first valid field of a compass that was uncalibrated', () => {
+  const getField = (timeS) => ({ ...turnField(25), ...(timeS < 12 && { intensityUt: 0 }) });
+  expect(createAlignedRig({ getField }).runFor(30).maxErrorDeg).toBeLessThan(3);
+});
+
 it('returns to the compass when it is cleared', () => {
   const rig = createAlignedRig();
   rig.tracker.clearAlignment();

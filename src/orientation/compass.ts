@@ -63,6 +63,11 @@ export class Compass {
     this.alignment.restartHeading();
   }
 
+  alignHeading(errorRad: number): void {
+    this.alignment.alignHeading(errorRad);
+    this.hasHeading = true;
+  }
+
   clearAlignment(): void {
     this.alignment.isAligned = false;
     this.restartHeading();

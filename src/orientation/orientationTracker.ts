@@ -105,7 +105,7 @@ export class OrientationTracker {
     const aim = convertVectorToHorizontal(aimDirection);
     const altitudeErrorDeg = Math.abs(aim.altitudeDeg - target.altitudeDeg);
     if (phase !== 'tracking' || altitudeErrorDeg > MAX_ALIGNMENT_ALTITUDE_ERROR_DEG) return false;
-    compass.alignment.alignHeading(MathUtils.degToRad(aim.azimuthDeg - target.azimuthDeg));
+    compass.alignHeading(MathUtils.degToRad(aim.azimuthDeg - target.azimuthDeg));
     return true;
   }
 

@@ -26,11 +26,11 @@ export const ACCELEROMETER_SIGNS: Record<SensorPlatform, number> = { ios: -1, an
 /** A longer interval between samples is a gap. It is three periods of the slowest rate, 5 Hz. */
 export const MAX_SAMPLE_INTERVAL_S = 0.6;
 
-/** The minimum excludes vectors with no direction; the maximum exceeds phone sensors' ranges. */
+/** Below the minimum, the direction is noise. The maximum exceeds the range of phone sensors. */
 const MAGNITUDE_RANGES: Record<SensorKind, { min: number; max: number }> = {
   gyroscope: { min: 0, max: 100 },
   accelerometer: { min: 0.01, max: 50 },
-  magnetometer: { min: 0.1, max: 10_000 },
+  magnetometer: { min: 3, max: 10_000 },
 };
 
 /** False for NaN, infinity, and the zero field that iOS sends before it has calibrated. */
