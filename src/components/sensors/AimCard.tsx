@@ -7,11 +7,15 @@ import { resumeTracking } from '@/actions/viewMode';
 import { getObjectName } from '@/catalog/skyObjects';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { IconButton } from '@/components/IconButton';
 import { Typography } from '@/components/Typography';
 import { usePhysicalPosition } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
 import type { OrientationTracker } from '@/orientation/orientationTracker';
 import type { SkyObject } from '@/types/catalog';
+
+/** Larger text would push the card over the reticle on a small phone. */
+const MAX_INSTRUCTION_SCALE = 1.3;
 
 interface AimCardProps {
   tracker: OrientationTracker;
@@ -37,12 +41,11 @@ export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
         <Typography variant="emphasis">
           {t('align.onObject', { name: getObjectName(target) })}
         </Typography>
-        <Typography variant="detail" color="muted">
+        <Typography variant="detail" color="muted" maxFontSizeMultiplier={MAX_INSTRUCTION_SCALE}>
           {t(position ? 'align.aimInstruction' : 'align.unavailable.noPosition')}
         </Typography>
       </View>
       <View className="shrink grow flex-row flex-wrap gap-2">
-        <Button variant="secondary" label={t('common:cancel')} onPress={cancelAlignment} />
         <Button
           className="grow"
           icon="crosshairs"
@@ -50,6 +53,7 @@ export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
           disabled={!position}
           onPress={confirmAim}
         />
+        <IconButton icon="close" label={t('common:cancel')} onPress={cancelAlignment} />
       </View>
     </Card>
   );

@@ -6,7 +6,6 @@ import { closeSheet, openSheet } from '@/actions/sheets';
 import { getObjectKey } from '@/catalog/skyObjects';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
 import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import { useAlignmentTargets } from '@/hooks/useAlignmentTargets';
@@ -40,7 +39,6 @@ const AlignmentTargetList = (): ReactElement => {
         <BrightObjectRow
           key={getObjectKey(target.object)}
           brightObject={target}
-          trailing={<Icon name="chevron-right" />}
           onPress={() => startAlignment(storage, target.object)}
         />
       ))}

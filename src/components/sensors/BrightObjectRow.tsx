@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getObjectName } from '@/catalog/skyObjects';
+import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { getObjectIcon } from '@/components/object/getObjectIcon';
 import { getCompassPointIndex } from '@/helpers/angleFormat';
@@ -10,13 +11,14 @@ import type { BrightObject } from '@/orientation/brightObjects';
 
 interface BrightObjectRowProps {
   brightObject: BrightObject;
-  trailing?: ReactNode;
+  isBestMatch?: boolean;
   onPress: () => void;
 }
 
 export const BrightObjectRow = ({
-  brightObject: { object, altitudeDeg, azimuthDeg },
-  ...rowProps
+  brightObject: { object, altitudeDeg, azimuthDeg, visibilityMargin },
+  isBestMatch = false,
+  onPress,
 }: BrightObjectRowProps): ReactElement => {
   const { t } = useTranslation(['sensors', 'common']);
   const getTypeLabel = useObjectTypeLabel();
@@ -27,12 +29,21 @@ export const BrightObjectRow = ({
     altitudeDeg: Math.round(altitudeDeg),
     compassPoint: compassPoints[getCompassPointIndex(azimuthDeg)],
   });
+  const details = [
+    isBestMatch && t('identify.bestMatch'),
+    type !== name && type,
+    location,
+    visibilityMargin < 0 && t('identify.tooFaint'),
+  ];
   return (
     <ListRow
       icon={getObjectIcon(object)}
+      iconColor={isBestMatch ? 'accent' : 'muted'}
       title={name}
-      subtitle={type === name ? location : t('typeAndLocation', { type, location })}
-      {...rowProps}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={<Icon name="chevron-right" />}
+      className={isBestMatch ? 'bg-raised' : ''}
+      onPress={onPress}
     />
   );
 };

@@ -8,7 +8,6 @@ import { getSkyUtcMs } from '@/actions/time';
 import { convertVectorToHorizontal } from '@/astronomy/frames';
 import { getObjectKey } from '@/catalog/skyObjects';
 import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
 import { Sheet } from '@/components/Sheet';
 import { Typography } from '@/components/Typography';
 import { useCatalog } from '@/hooks/useCatalog';
@@ -46,11 +45,6 @@ export const IdentifySheet = ({
     ),
   );
 
-  const renderChip = (match: BrightObject): ReactElement | null => {
-    if (match.visibilityMargin < 0) return <Chip label={t('identify.tooFaint')} isActive={false} />;
-    return match === matches[0] ? <Chip label={t('identify.bestMatch')} isActive /> : null;
-  };
-
   return (
     <Sheet
       title={t('identify.title')}
@@ -61,11 +55,11 @@ export const IdentifySheet = ({
         <Typography>{t('identify.empty')}</Typography>
       ) : (
         <Card>
-          {matches.map((match) => (
+          {matches.map((match, index) => (
             <BrightObjectRow
               key={getObjectKey(match.object)}
               brightObject={match}
-              trailing={renderChip(match)}
+              isBestMatch={index === 0 && match.visibilityMargin >= 0}
               onPress={() => selectObject(match.object)}
             />
           ))}
