@@ -14,6 +14,8 @@ module.exports = {
   theme: {
     colors: { transparent: 'transparent', ...tokenColors },
     extend: {
+      // On phones, NativeWind's preset would make the color class `border-hairline` set a width too.
+      borderWidth: { hairline: undefined },
       fontSize: { tiny: ['11px', '14px'] },
       fontFamily: {
         regular: ['Inter_400Regular'],
