@@ -41,7 +41,10 @@ module.exports = {
       : [...unusedPermissions, 'android.permission.INTERNET'],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
+    // The system bars cannot be red, so they appear only once the settings are read.
+    ['expo-status-bar', { hidden: true, style: 'light' }],
+    ['expo-navigation-bar', { hidden: true, style: 'light' }],
     'expo-localization',
     ['expo-splash-screen', { backgroundColor: BLACK, image: './assets/icons/splash.png' }],
     [

@@ -10,8 +10,11 @@ const introspectConfig = (appVariant) => {
       env: { ...process.env, APP_VARIANT: appVariant, EXPO_OFFLINE: '1' },
     },
   );
-  const { android, ios } = JSON.parse(output)._internal.modResults;
+  const config = JSON.parse(output);
+  const { android, ios } = config._internal.modResults;
   return {
+    routerOptions: config.extra.router,
+    androidTheme: android.styles.resources.style.find(({ $ }) => $.name === 'AppTheme').item,
     manifest: android.manifest.manifest,
     colors: android.colors.resources.color,
     infoPlist: ios.infoPlist,
@@ -50,6 +53,19 @@ it('switches Android backup off', () => {
 
 it('has a black splash screen', () => {
   expect(release.colors).toContainEqual({ $: { name: 'splashscreen_background' }, _: '#000000' });
+});
+
+it('hides the system bars until the settings are read', () => {
+  expect(release.infoPlist.UIStatusBarHidden).toBe(true);
+  expect(release.androidTheme).toContainEqual({ $: { name: 'expoStatusBarHidden' }, _: 'true' });
+  expect(release.androidTheme).toContainEqual({
+    $: { name: 'expoNavigationBarHidden' },
+    _: 'true',
+  });
+});
+
+it("has no link to the router's sitemap", () => {
+  expect(release.routerOptions.sitemap).toBe(false);
 });
 
 it("explains iOS location and motion access in the app's words, and asks for no background location", () => {

@@ -24,7 +24,8 @@ export const ThemeProvider = ({ children }: PropsWithChildren): ReactElement => 
   return (
     <View className="flex-1" style={colorVariables}>
       <StatusBar style="light" hidden={areSystemBarsHidden} />
-      <NavigationBar style="dark" hidden={areSystemBarsHidden} />
+      {/* `style` is the color of the buttons: "dark" would make the bar white. */}
+      <NavigationBar style="light" hidden={areSystemBarsHidden} />
       <PaperProvider theme={paperTheme}>
         <NavigationThemeProvider value={navigationTheme}>{children}</NavigationThemeProvider>
       </PaperProvider>
