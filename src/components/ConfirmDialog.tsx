@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 
 import { useScrollProps } from '@/hooks/useScrollProps';
 
 import { Button } from './Button';
+import { ModalPortal } from './ModalPortal';
 import { Typography } from './Typography';
 
 interface ConfirmDialogProps {
@@ -27,7 +28,7 @@ export const ConfirmDialog = ({
   const { t } = useTranslation();
   const scrollProps = useScrollProps();
   return (
-    <Portal>
+    <ModalPortal>
       <Dialog
         visible
         onDismiss={onCancel}
@@ -49,6 +50,6 @@ export const ConfirmDialog = ({
           </View>
         </ScrollView>
       </Dialog>
-    </Portal>
+    </ModalPortal>
   );
 };

@@ -2,6 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
 import { Touchable } from './Touchable';
@@ -17,10 +19,10 @@ interface NoticeProps {
 /** A pill with a message. Its actions follow the message, or wrap below a long one. */
 export const Notice = ({ message, icon, actions = [], onDismiss }: NoticeProps): ReactElement => {
   const { t } = useTranslation();
+  useAnnouncement(message);
   return (
     <View
       role="alert"
-      aria-live="polite"
       className="w-full max-w-md flex-row items-center gap-2 self-center rounded-3xl border border-hairline bg-surface/95 pl-4 pr-1"
     >
       {icon && <Icon name={icon} color="warning" sizePt={20} />}

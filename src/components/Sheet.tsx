@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { type FlatListProps, useWindowDimensions, View } from 'react-native';
 import { Modalize, type ModalizeProps } from 'react-native-modalize';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -10,6 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { applyOpacity } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
 
+import { ModalPortal } from './ModalPortal';
 import { SheetHeader } from './SheetHeader';
 import { IsInsideSheetContext } from './Touchable';
 
@@ -86,6 +86,8 @@ const SheetPanel = <Item,>({
           ref={modalizeRef}
           // With its tap gesture on, Modalize intercepts presses on Android.
           tapGestureEnabled={false}
+          // An edge-to-edge Android window does not resize for the keyboard.
+          avoidKeyboardLikeIOS
           disableScrollIfPossible={false}
           handlePosition="inside"
           openAnimationConfig={animationConfig}
@@ -129,7 +131,7 @@ const SheetPanel = <Item,>({
 
 /** The only user of Modalize. Mount it for each opening: a reused one flickers on Android. */
 export const Sheet = <Item,>(props: SheetProps<Item>): ReactElement => (
-  <Portal>
+  <ModalPortal>
     <SheetPanel {...props} />
-  </Portal>
+  </ModalPortal>
 );

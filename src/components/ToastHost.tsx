@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,7 +18,6 @@ export const ToastHost = (): ReactElement | null => {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timeoutId = setTimeout(dismissToast, toast.action ? DISPLAY_WITH_ACTION_MS : DISPLAY_MS);
     return () => clearTimeout(timeoutId);
   }, [toast]);

@@ -13,8 +13,19 @@ export interface TouchableProps extends AccessibilityProps {
   onPress: () => void;
   children: ReactNode;
   disabled?: boolean;
+  /** Inside a sheet, Android draws no one-sided border: put it on a view around the control. */
   className?: string;
 }
+
+/** Gesture-handler's Pressable passes its props straight to a native view, which ignores `aria-*`. */
+const convertAriaProps = (props: AccessibilityProps): AccessibilityProps => ({
+  accessibilityLabel: props['aria-label'],
+  accessibilityState: {
+    checked: props['aria-checked'],
+    expanded: props['aria-expanded'],
+    selected: props['aria-selected'],
+  },
+});
 
 /** The base of every control: at least 44 pt square, and dimmed while pressed, with no ripple. */
 export const Touchable = ({
@@ -38,6 +49,7 @@ export const Touchable = ({
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}
       {...pressableProps}
+      {...(needsGestureHandler && convertAriaProps(pressableProps))}
     />
   );
 };

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { ModalBackground } from '@/components/ModalPortal';
 import { ToastHost } from '@/components/ToastHost';
 import { useStackOptions } from '@/hooks/useStackOptions';
 import { useStartup } from '@/hooks/useStartup';
@@ -39,7 +40,9 @@ export const RootLayout = (): ReactElement | null => {
       {/* Preloading would show the system keyboard for a moment at launch. */}
       <KeyboardProvider preload={false}>
         <ThemeProvider>
-          <RootStack />
+          <ModalBackground>
+            <RootStack />
+          </ModalBackground>
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>

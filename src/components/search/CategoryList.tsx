@@ -50,14 +50,15 @@ export const CategoryList = ({
       {categories
         .filter(({ objects }) => objects.length > 0)
         .map((category) => (
-          <ListRow
-            key={category.id}
-            className="border-b border-hairline py-4"
-            icon={CATEGORY_ICONS[category.id]}
-            title={t(`categories.${category.id}`)}
-            trailing={<Typography color="muted">{category.objects.length}</Typography>}
-            onPress={() => onSelect(category)}
-          />
+          <View key={category.id} className="border-b border-hairline">
+            <ListRow
+              className="py-4"
+              icon={CATEGORY_ICONS[category.id]}
+              title={t(`categories.${category.id}`)}
+              trailing={<Typography color="muted">{category.objects.length}</Typography>}
+              onPress={() => onSelect(category)}
+            />
+          </View>
         ))}
     </View>
   );

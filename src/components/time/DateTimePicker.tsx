@@ -67,21 +67,25 @@ export const DateTimePicker = ({
           const label = t(`picker.fields.${field}`);
           const isActive = field === activeField;
           return (
-            <Touchable
+            <View
               key={field}
-              role="tab"
-              aria-selected={isActive}
-              aria-label={t('picker.fieldValue', { field: label, value: valueTexts[field] })}
-              className={`items-center ${isActive ? 'border-b-2 border-accent' : 'border-b border-hairline'}`}
-              onPress={() => onActivateField(field)}
+              className={isActive ? 'border-b-2 border-accent' : 'border-b border-hairline'}
             >
-              <Typography variant="caption" color="muted">
-                {label}
-              </Typography>
-              <Typography variant="emphasis" color={isActive ? 'accent' : 'foreground'}>
-                {valueTexts[field]}
-              </Typography>
-            </Touchable>
+              <Touchable
+                role="tab"
+                aria-selected={isActive}
+                aria-label={t('picker.fieldValue', { field: label, value: valueTexts[field] })}
+                className="items-center"
+                onPress={() => onActivateField(field)}
+              >
+                <Typography variant="caption" color="muted">
+                  {label}
+                </Typography>
+                <Typography variant="emphasis" color={isActive ? 'accent' : 'foreground'}>
+                  {valueTexts[field]}
+                </Typography>
+              </Touchable>
+            </View>
           );
         })}
       </Grid>
