@@ -4,6 +4,12 @@ import { AppState } from 'react-native';
 /** Skips every other tick of a 120 Hz display (8.3 ms), and none at 60 or 90 Hz (11.1 ms). */
 const MIN_FRAME_INTERVAL_MS = 10;
 
+/**
+ * React Native stamps a tick when JavaScript runs it, not at the display's refresh. The interval
+ * after a late tick is short, so only a moving average tells the refresh rate.
+ */
+const TICK_AVERAGE_WEIGHT = 0.1;
+
 /** Calls `onFrame` for each display frame while `isRunning`. Its errors reach the error screen. */
 export const useFrameLoop = (
   isRunning: boolean,
@@ -16,13 +22,19 @@ export const useFrameLoop = (
   useEffect(() => {
     if (!isRunning) return undefined;
     let previousTimeMs: number | null = null;
+    let previousTickTimeMs: number | null = null;
+    let meanTickIntervalMs = MIN_FRAME_INTERVAL_MS;
 
     const handleTick = (frameTimeMs: number): void => {
       requestId = requestAnimationFrame(handleTick);
       // React stops the loop a moment after iOS suspends GL, when a blocking call would stall.
       if (AppState.currentState !== 'active') return;
+      const tickIntervalMs = frameTimeMs - (previousTickTimeMs ?? frameTimeMs);
+      previousTickTimeMs = frameTimeMs;
+      meanTickIntervalMs += TICK_AVERAGE_WEIGHT * (tickIntervalMs - meanTickIntervalMs);
       const elapsedMs = frameTimeMs - (previousTimeMs ?? frameTimeMs);
-      if (previousTimeMs !== null && elapsedMs < MIN_FRAME_INTERVAL_MS) return;
+      const isTooEarly = Math.max(elapsedMs, meanTickIntervalMs) < MIN_FRAME_INTERVAL_MS;
+      if (previousTimeMs !== null && isTooEarly) return;
       previousTimeMs = frameTimeMs;
       try {
         handleFrame(frameTimeMs, elapsedMs / 1000);
