@@ -1,10 +1,19 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { AppState } from 'react-native';
 
 import type { Clock } from '../clock';
 
+const readTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+
+// Components get the zone at every render, and reading it is a blocking native call.
+let timeZone = readTimeZone();
+AppState.addEventListener('change', () => {
+  timeZone = readTimeZone();
+});
+
 export const expoClock: Clock = {
   getNowMs: () => Date.now(),
-  getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC',
+  getTimeZone: () => timeZone,
   getPreferences: () => ({
     locale: getLocales()[0].languageTag,
     uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
