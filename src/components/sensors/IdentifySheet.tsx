@@ -13,7 +13,7 @@ import { Typography } from '@/components/Typography';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useObserver } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
-import { type BrightObject, listBrightObjects } from '@/orientation/brightObjects';
+import { listBrightObjects } from '@/orientation/brightObjects';
 import { identifyObjects } from '@/orientation/identification';
 import type { OrientationTracker } from '@/orientation/orientationTracker';
 
