@@ -17,6 +17,9 @@ interface RendererControls extends Pick<SkyRenderer, 'pickObject'> {
   drawFrame: (camera: Camera, frameTimeMs: number) => void;
 }
 
+/** expo-gl's `isContextLost` is always false, but every call on a destroyed context returns nothing. */
+const isContextDestroyed = (gl: SkyGlContext): boolean => gl.getParameter(gl.VERSION) === undefined;
+
 /**
  * Keeps one renderer for the newest GL context; Android replaces the context at any time.
  * The first `drawFrame` creates it, because creation blocks while an iOS app is inactive.
@@ -49,24 +52,30 @@ export const useSkyRenderer = (viewport: Viewport, isVisible: boolean): Renderer
   const drawFrame = ({ viewToHorizontal, fovDeg }: Camera, frameTimeMs: number): void => {
     if (!gl || !textures) return;
     const isFirstFrame = rendererRef.current === null;
-    rendererRef.current ??= createSkyRenderer({
-      gl,
-      viewport,
-      catalog,
-      textures,
-      state,
-      strings: {
-        compassPoints: t('compassPoints', { returnObjects: true }),
-        ecliptic: t('sky:ecliptic'),
-      },
-    });
-    rendererRef.current.renderFrame({
-      frameTimeMs,
-      utcMs: getSkyUtcMs(clock),
-      viewToHorizontal,
-      fovDeg,
-    });
-    if (isFirstFrame) reportFirstFrame();
+    try {
+      rendererRef.current ??= createSkyRenderer({
+        gl,
+        viewport,
+        catalog,
+        textures,
+        state,
+        strings: {
+          compassPoints: t('compassPoints', { returnObjects: true }),
+          ecliptic: t('sky:ecliptic'),
+        },
+      });
+      rendererRef.current.renderFrame({
+        frameTimeMs,
+        utcMs: getSkyUtcMs(clock),
+        viewToHorizontal,
+        fovDeg,
+      });
+      if (isFirstFrame) reportFirstFrame();
+    } catch (error) {
+      // three throws when it compiles a shader on a destroyed context. A new context will follow.
+      if (!isContextDestroyed(gl)) throw error;
+      setContext((newestGl) => (newestGl === gl ? null : newestGl));
+    }
   };
 
   const pickObject = useCallback(

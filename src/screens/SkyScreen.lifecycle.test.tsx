@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import {
   advanceTime,
@@ -28,6 +29,33 @@ const openRoute = async (path) => {
   act(() => router.navigate(path));
   await advanceTime(20);
 };
+
+/** Returns, for each view around the GL view, the styles whose change detaches native views. */
+const listMountingStyles = () =>
+  screen.UNSAFE_root.findAll(
+    (node) => typeof node.type === 'string' && node.findAllByType('GLView').length > 0,
+  )
+    .map(({ props }) => StyleSheet.flatten([props.style]))
+    .map(({ display, zIndex }) => ({ display, zIndex }));
+
+it('waits for the next context if a shader is compiled on a destroyed one', async () => {
+  const { gl } = await renderApp();
+  for (const [name, member] of Object.entries(gl)) {
+    if (typeof member === 'function') gl[name] = () => undefined;
+  }
+  fireEvent.press(screen.getByRole('switch', { name: 'Illustrations' }));
+  await advanceTime(TEN_FRAMES_MS);
+
+  const newGl = await createGlContext();
+  expect((await countGlWork(newGl, 50)).presentedFrameCount).toBeGreaterThan(0);
+});
+
+it('keeps the GL view attached on another tab', async () => {
+  await renderApp();
+  const expectedStyles = listMountingStyles();
+  await openRoute('/places');
+  expect(listMountingStyles()).toEqual(expectedStyles);
+});
 
 it('draws only to the new context after Android recreates it', async () => {
   const { gl: oldGl } = await renderApp(TURNING_PHONE);

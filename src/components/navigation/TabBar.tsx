@@ -1,7 +1,7 @@
-import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
@@ -10,16 +10,22 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useTabBarInsets } from '@/hooks/useTabBarInsets';
 
 /** The selected tab has the filled icon, and the others its outline. */
-const TABS = [
-  { routeName: 'index', labelKey: 'tabs.sky', icon: 'star-four-points' },
-  { routeName: 'tonight', labelKey: 'tabs.tonight', icon: 'calendar-clock' },
-  { routeName: 'places', labelKey: 'tabs.places', icon: 'map-marker' },
-  { routeName: 'settings', labelKey: 'tabs.settings', icon: 'cog' },
+export const TABS = [
+  { routeName: 'index', href: '/', labelKey: 'tabs.sky', icon: 'star-four-points' },
+  { routeName: 'tonight', href: '/tonight', labelKey: 'tabs.tonight', icon: 'calendar-clock' },
+  { routeName: 'places', href: '/places', labelKey: 'tabs.places', icon: 'map-marker' },
+  { routeName: 'settings', href: '/settings', labelKey: 'tabs.settings', icon: 'cog' },
 ] as const;
 
+interface TabBarProps {
+  selectedRouteName?: string;
+  onSelect: (routeName: string) => void;
+}
+
 /** A bottom bar in portrait and a rail in landscape. It floats, so the sky keeps the whole screen. */
-export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement => {
+export const TabBar = ({ selectedRouteName, onSelect }: TabBarProps): ReactElement => {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
   const { left, bottom } = useTabBarInsets();
 
@@ -33,7 +39,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
       ]}
     >
       {TABS.map(({ routeName, labelKey, icon }) => {
-        const isSelected = state.routes[state.index]?.name === routeName;
+        const isSelected = routeName === selectedRouteName;
         const color = isSelected ? 'accent' : 'muted';
         return (
           <Touchable
@@ -41,7 +47,7 @@ export const TabBar = ({ state, navigation, insets }: BottomTabBarProps): ReactE
             role="tab"
             aria-selected={isSelected}
             className="flex-1 items-center justify-center gap-0.5"
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => onSelect(routeName)}
           >
             <Icon name={isSelected ? icon : `${icon}-outline`} color={color} />
             <Typography variant="tiny" color={color} maxFontSizeMultiplier={1.5}>
