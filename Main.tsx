@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { GLView } from 'expo-gl';
 
 import { createApp } from '@/createApp';
 import { expoAssetSource } from '@/services/adapters/expoAssetSource';
@@ -16,6 +17,7 @@ import type { Services } from '@/services/services';
 const deviceServices: Services = {
   assets: expoAssetSource,
   clock: expoClock,
+  GlView: GLView,
   location: expoLocationSource,
   screenReader: nativeScreenReader,
   screenRotation: expoScreenRotationSource,

@@ -12,7 +12,6 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => false,
 }));
-jest.mock('expo-gl', () => ({ GLView: 'GLView' }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 // React Native defines `self` on a phone, and three reads it.

@@ -2,6 +2,7 @@ import '@expo/metro-runtime';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { registerRootComponent } from 'expo';
+import { GLView } from 'expo-gl';
 import { Platform } from 'react-native';
 
 import { createApp } from '@/createApp';
@@ -19,6 +20,7 @@ import { parseScenario } from './scenario';
 const phoneServices: HostServices = {
   assets: expoAssetSource,
   clock: expoClock,
+  GlView: GLView,
   screenReader: nativeScreenReader,
   storage: AsyncStorage,
   wakeLock: expoWakeLock,

@@ -9,7 +9,10 @@ import type { Scenario } from './scenario';
 import { createFakeSensors, type FakeSensors } from './sensors/createFakeSensors';
 
 /** The services that depend on where the app runs: a browser, a phone or Jest. */
-export type HostServices = Pick<Services, 'assets' | 'screenReader' | 'storage' | 'wakeLock'> & {
+export type HostServices = Pick<
+  Services,
+  'assets' | 'GlView' | 'screenReader' | 'storage' | 'wakeLock'
+> & {
   clock: Pick<Clock, 'getPreferences'>;
 };
 

@@ -1,9 +1,7 @@
 import * as v from 'valibot';
 
 import { LOCATION_STATUSES } from './createFakeLocation';
-import { SENSOR_QUERY_ENTRIES } from './sensors/sensorScenario';
-
-const NumberSchema = v.pipe(v.string(), v.decimal(), v.transform(Number));
+import { NumberSchema, SENSOR_QUERY_ENTRIES } from './sensors/sensorScenario';
 
 const ScenarioSchema = v.object({
   startUtc: v.optional(v.pipe(v.string(), v.transform(Date.parse), v.number())),

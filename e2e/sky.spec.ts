@@ -74,7 +74,11 @@ for (const [name, scene] of Object.entries({ Sirius: SIRIUS, Vega: VEGA_BEFORE_D
 test('hides star labels in the blue sky of a manual noon, until the atmosphere is off', async ({
   page,
 }) => {
-  await openApp(page, { ...VEGA_AT_NOON, startUtc: '2027-01-15T11:24:00Z' });
+  await openApp(page, {
+    ...VEGA_AT_NOON,
+    startUtc: '2027-01-15T11:24:00Z',
+    settings: { layers: { lines: false } },
+  });
   await tapButton(page, /^Time:/);
   await page.getByRole('dialog').getByText('+1 h').tap();
   await closeSheet(page);

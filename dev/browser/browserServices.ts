@@ -4,8 +4,10 @@ import { LinearFilter, TextureLoader } from 'three';
 import { DATA_MODULES, TEXTURE_MODULES } from '@/services/adapters/assetModules';
 import type { Services } from '@/services/services';
 
+import { BrowserGlView } from './BrowserGlView';
+
 /** Replacements for the adapters that work only on a phone. */
-export const browserServices: Pick<Services, 'assets' | 'screenReader' | 'wakeLock'> = {
+export const browserServices: Pick<Services, 'assets' | 'GlView' | 'screenReader' | 'wakeLock'> = {
   assets: {
     readText: async (name) => (await fetch(Asset.fromModule(DATA_MODULES[name]).uri)).text(),
     loadTexture: async (name) => {
@@ -19,6 +21,7 @@ export const browserServices: Pick<Services, 'assets' | 'screenReader' | 'wakeLo
       });
     },
   },
+  GlView: BrowserGlView,
   screenReader: { moveFocus: (view) => view.focus() },
   // The preview lets the computer's display sleep.
   wakeLock: { acquireLock: () => () => undefined },

@@ -34,17 +34,17 @@ export interface SensorScenario {
   recordingUrl?: string;
 }
 
-const NUMBER_SCHEMA = v.pipe(v.string(), v.decimal(), v.transform(Number));
+export const NumberSchema = v.pipe(v.string(), v.decimal(), v.transform(Number));
 
 /** Parses the sensor parameters of the preview's URL query. */
 export const SENSOR_QUERY_ENTRIES = {
   availableSensors: v.optional(v.picklist(Object.keys(SENSOR_SETS) as SensorSetName[]), 'all'),
-  altitudeDeg: v.optional(NUMBER_SCHEMA, '30'),
-  azimuthDeg: v.optional(NUMBER_SCHEMA, '180'),
-  rollDeg: v.optional(NUMBER_SCHEMA, '0'),
-  yawRateDegPerS: v.optional(NUMBER_SCHEMA, '0'),
-  headingErrorDeg: v.optional(NUMBER_SCHEMA, '0'),
-  fieldScale: v.optional(NUMBER_SCHEMA, '1'),
+  altitudeDeg: v.optional(NumberSchema, '30'),
+  azimuthDeg: v.optional(NumberSchema, '180'),
+  rollDeg: v.optional(NumberSchema, '0'),
+  yawRateDegPerS: v.optional(NumberSchema, '0'),
+  headingErrorDeg: v.optional(NumberSchema, '0'),
+  fieldScale: v.optional(NumberSchema, '1'),
   silent: v.pipe(
     v.optional(v.picklist(['true', 'false']), 'false'),
     v.transform((text) => text === 'true'),

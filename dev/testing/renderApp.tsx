@@ -71,6 +71,7 @@ export const createTestServices = async ({
       loadTexture: jest.fn(async (name) => textures[name]),
     },
     clock: { getPreferences: () => ({ locale: 'en-GB', uses24HourClock: true }) },
+    GlView: 'GLView',
     screenReader: { moveFocus: jest.fn() },
     storage,
     wakeLock: { acquireLock: jest.fn(() => jest.fn()) },

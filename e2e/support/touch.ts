@@ -21,7 +21,13 @@ export const moveFingers = async (page: Page, strokes: { from: Point; to: Point 
       })),
     });
   }
-  return () => session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  // The later timestamp ends the stroke at rest. After a fling, Chromium ignores the next tap.
+  return () =>
+    session.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: Date.now() / 1000 + 0.1,
+    });
 };
 
 export const dragFinger = async (page: Page, from: Point, to: Point) => {

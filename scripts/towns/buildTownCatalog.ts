@@ -1,7 +1,7 @@
 import { MathUtils } from 'three';
 
 import type { TownCatalog, TownRow } from '@/catalog/towns';
-import { foldPlaceName } from '@/helpers/placeSearchText';
+import { normalizeSearchText } from '@/helpers/textNormalization';
 
 import type { SourceTown } from './readSourceTowns';
 import regionNames from './regionNames.json';
@@ -22,16 +22,16 @@ const createRegion = ({ countryCode, stateCode }: SourceTown): Region => {
   const label = [stateName, COUNTRY_NAMES.of(countryCode)].filter(Boolean).join(', ');
   const postalCode = countryCode === 'US' ? stateCode : '';
   const words = [label, countryCode, postalCode, COUNTRY_ALIASES[countryCode]].join(' ');
-  return { label, searchText: ` ${foldPlaceName(words)}` };
+  return { label, searchText: ` ${normalizeSearchText(words)}` };
 };
 
 const joinSearchTexts = (texts: string[]): string => `|${[...new Set(texts)].join('|')}|`;
 
 const listSpellings = ({ name, asciiName }: SourceTown): string[] => {
-  const foldedName = foldPlaceName(name);
+  const foldedName = normalizeSearchText(name);
   return [
     foldedName,
-    foldPlaceName(asciiName),
+    normalizeSearchText(asciiName),
     foldedName.replace(/\b(saint|sankt)\b/, 'st'),
     foldedName.replace(/\bst\b/, 'saint'),
   ];
@@ -40,7 +40,7 @@ const listSpellings = ({ name, asciiName }: SourceTown): string[] => {
 const listAliases = (town: SourceTown): string[] =>
   town.alternateNames
     .filter((name) => ALIAS_PATTERN.test(name))
-    .map(foldPlaceName)
+    .map(normalizeSearchText)
     .filter((alias) => !listSpellings(town).includes(alias));
 
 /** Returns the other town of the country that best combines size and nearness. */

@@ -1,6 +1,6 @@
 import moment from 'moment-timezone';
 
-import { foldPlaceName } from '@/helpers/placeSearchText';
+import { normalizeSearchText } from '@/helpers/textNormalization';
 
 import { searchTowns, type TownCatalog } from './towns';
 
@@ -14,7 +14,7 @@ export const listTimeZones = (): TimeZoneEntry[] => {
   const countryZones = moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code));
   return ['UTC', ...new Set(countryZones.sort())].map((timeZone) => ({
     timeZone,
-    searchText: foldPlaceName(timeZone),
+    searchText: normalizeSearchText(timeZone),
   }));
 };
 
@@ -24,7 +24,7 @@ export const searchTimeZones = (
   townCatalog: TownCatalog | null,
   query: string,
 ): string[] => {
-  const foldedQuery = foldPlaceName(query);
+  const foldedQuery = normalizeSearchText(query);
   const matches = [
     ...entries.filter(({ searchText }) => searchText.includes(foldedQuery)),
     ...(townCatalog ? searchTowns(townCatalog, query).map(({ place }) => place) : []),

@@ -1,5 +1,5 @@
 import type { PlaceInput } from '@/helpers/placeRules';
-import { foldPlaceName } from '@/helpers/placeSearchText';
+import { normalizeSearchText } from '@/helpers/textNormalization';
 
 export type TownRow = [
   name: string,
@@ -88,7 +88,7 @@ const findRows = (catalog: TownCatalog, name: string, regionWords: string[]): nu
 
 /** `query` is a name or its start, which a country or a state may follow: "Paris, Texas". */
 export const searchTowns = (catalog: TownCatalog, query: string): Town[] => {
-  const nameWords = foldPlaceName(query).split(' ').filter(Boolean);
+  const nameWords = normalizeSearchText(query).split(' ').filter(Boolean);
   const regionWords: string[] = [];
   while (nameWords.length > 0 && regionWords.length <= MAX_REGION_WORD_COUNT) {
     const rowIndices = findRows(catalog, nameWords.join(' '), regionWords);

@@ -68,17 +68,21 @@ export const createTimeFormat = (
     const formatWallClock = createWallClockFormatter(locale, options);
     return (utcMs) => formatWallClock(convertUtcToWallClock(utcMs, timeZone));
   };
-  const hourOptions: Intl.DateTimeFormatOptions = uses24HourClock
-    ? { hour: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', hourCycle: 'h12' };
-  const formatTime = createFormatter({ ...hourOptions, minute: '2-digit' });
+  // Not through Intl: with `hourCycle: 'h23'`, Hermes on Android writes 00:05 as 24:05.
+  const format24HourTime: UtcFormatter = (utcMs) =>
+    new Date(convertUtcToWallClock(utcMs, timeZone)).toISOString().slice(11, 16);
+  const formatTime = uses24HourClock
+    ? format24HourTime
+    : createFormatter({ hour: 'numeric', minute: '2-digit', hourCycle: 'h12' });
   const formatMonthDay = createFormatter({ day: 'numeric', month: 'short' });
   const isSameDay = (firstUtcMs: number, secondUtcMs: number): boolean =>
     getLocalDayIndex(firstUtcMs, timeZone) === getLocalDayIndex(secondUtcMs, timeZone);
 
   return {
     formatTime,
-    formatHour: createFormatter(hourOptions),
+    formatHour: uses24HourClock
+      ? (utcMs) => format24HourTime(utcMs).slice(0, 2)
+      : createFormatter({ hour: 'numeric', hourCycle: 'h12' }),
     formatDate: createFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatMonthDay,
     formatWeekdayDate: createFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),

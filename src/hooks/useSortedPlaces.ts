@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { foldPlaceName } from '@/helpers/placeSearchText';
+import { normalizeSearchText } from '@/helpers/textNormalization';
 import { usePlacesStore } from '@/stores/places.store';
 import type { Place } from '@/types/place';
 
@@ -17,7 +17,7 @@ export const useSortedPlaces = (query = ''): Place[] => {
     () =>
       places
         .map((place) => {
-          const foldedName = foldPlaceName(place.name);
+          const foldedName = normalizeSearchText(place.name);
           return { place, foldedName, sortKey: createSortKey(foldedName) };
         })
         .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1)),
@@ -25,7 +25,7 @@ export const useSortedPlaces = (query = ''): Place[] => {
   );
 
   return useMemo(() => {
-    const foldedQuery = foldPlaceName(query);
+    const foldedQuery = normalizeSearchText(query);
     return entries
       .filter(({ foldedName }) => foldedName.includes(foldedQuery))
       .map(({ place }) => place);

@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { StarField } from '@/components/loading/StarField';
 import { Logo } from '@/components/Logo';
 import { Typography } from '@/components/Typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useServices } from '@/hooks/useServices';
 import { useSkyDataStore } from '@/stores/skyData.store';
 
@@ -15,6 +16,7 @@ export const LoadingScreen = (): ReactElement => {
   const { assets } = useServices();
   const stage = useSkyDataStore((skyData) => skyData.stage);
   const percent = useSkyDataStore((skyData) => Math.round(skyData.progress * 100));
+  useAnnouncement(t(stage));
 
   return (
     <View className="absolute inset-0 items-center justify-center gap-3 bg-input p-8">
@@ -35,11 +37,7 @@ export const LoadingScreen = (): ReactElement => {
             <View className="h-1 bg-accent" style={{ width: `${percent}%` }} />
           </View>
         )}
-        <Typography
-          aria-live="polite"
-          color={stage === 'failed' ? 'error' : 'muted'}
-          className="text-center"
-        >
+        <Typography color={stage === 'failed' ? 'error' : 'muted'} className="text-center">
           {t(stage)}
         </Typography>
         {stage === 'failed' && (

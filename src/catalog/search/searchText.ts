@@ -1,4 +1,4 @@
-import { foldPlaceName as foldName } from '@/helpers/placeSearchText';
+import { normalizeSearchText as foldName } from '@/helpers/textNormalization';
 
 // prettier-ignore
 export const GREEK_LETTER_NAMES: Record<string, string> = {

@@ -21,7 +21,7 @@ export const TabScene = ({ isSky, isFocused, children }: TabSceneProps): ReactEl
       className="absolute inset-0 bg-background"
       style={
         isSky
-          ? { opacity: isFocused ? 1 : 0 }
+          ? { opacity: isFocused ? 1 : 0, pointerEvents: isFocused ? 'auto' : 'none' }
           : { display: isFocused ? 'flex' : 'none', paddingLeft: left, paddingBottom: bottom }
       }
     >

@@ -9,6 +9,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
 import { Typography } from '@/components/Typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePhysicalPosition } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
 import type { OrientationTracker } from '@/orientation/orientationTracker';
@@ -27,6 +28,8 @@ export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
   const { t } = useTranslation(['sensors', 'common']);
   const { clock, storage } = useServices();
   const position = usePhysicalPosition();
+  const instruction = t(position ? 'align.aimInstruction' : 'align.unavailable.noPosition');
+  useAnnouncement(instruction);
 
   const confirmAim = (): void => {
     if (!position) return;
@@ -37,12 +40,12 @@ export const AimCard = ({ tracker, target }: AimCardProps): ReactElement => {
 
   return (
     <Card className="w-full max-w-2xl flex-row flex-wrap items-center gap-3 self-center p-3">
-      <View role="alert" aria-live="polite" className="shrink grow-[9] basis-64">
+      <View role="alert" className="shrink grow-[9] basis-64">
         <Typography variant="emphasis">
           {t('align.onObject', { name: getObjectName(target) })}
         </Typography>
         <Typography variant="detail" color="muted" maxFontSizeMultiplier={MAX_INSTRUCTION_SCALE}>
-          {t(position ? 'align.aimInstruction' : 'align.unavailable.noPosition')}
+          {instruction}
         </Typography>
       </View>
       <View className="shrink grow flex-row flex-wrap gap-2">

@@ -6,14 +6,15 @@ import { View } from 'react-native';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 /** The message itself opens the help, so that the banner fits one line on a small phone. */
 export const CalibrationBanner = ({ onAlign }: { onAlign?: () => void }): ReactElement => {
   const { t } = useTranslation('sensors');
+  useAnnouncement(t('needsCalibration'));
   return (
     <View
       role="alert"
-      aria-live="polite"
       className="max-w-full flex-row self-center rounded-3xl border border-hairline bg-surface/95"
     >
       <Touchable

@@ -1,4 +1,3 @@
-import { GLView } from 'expo-gl';
 import { type ReactElement, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,6 +9,7 @@ import { advanceCamera, type ViewTracker } from '@/camera/advanceCamera';
 import type { Camera } from '@/camera/camera';
 import { useFrameLoop } from '@/hooks/useFrameLoop';
 import { useIsSkyVisible } from '@/hooks/useIsSkyVisible';
+import { useServices } from '@/hooks/useServices';
 import { useSkyGestures } from '@/hooks/useSkyGestures';
 import { useSkyRenderer } from '@/hooks/useSkyRenderer';
 import type { Viewport } from '@/rendering/types';
@@ -23,6 +23,7 @@ interface SkyViewProps {
 
 export const SkyView = ({ camera, tracker, viewport }: SkyViewProps): ReactElement => {
   const { t } = useTranslation('sky');
+  const { GlView } = useServices();
   const isVisible = useIsSkyVisible();
   const isMotionReduced = useReducedMotion();
   // The arrow may guide the user to an object underfoot, which takes the screen-up pose.
@@ -59,7 +60,7 @@ export const SkyView = ({ camera, tracker, viewport }: SkyViewProps): ReactEleme
         collapsable={false}
         style={StyleSheet.absoluteFill}
       >
-        <GLView
+        <GlView
           // expo-gl sizes its drawing buffer once, so each orientation gets a new view.
           key={viewport.widthPt > viewport.heightPt ? 'landscape' : 'portrait'}
           msaaSamples={0}

@@ -14,7 +14,7 @@ const ASCII_SPELLINGS: Record<string, string> = {
 };
 
 /** Returns lower-case words without accents or punctuation: "St. John’s" becomes "st johns". */
-export const foldPlaceName = (name: string): string =>
+export const normalizeSearchText = (name: string): string =>
   name
     .normalize('NFKD')
     .toLowerCase()
