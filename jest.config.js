@@ -27,6 +27,7 @@ module.exports = {
     { ...createPhoneProject('ios'), testPathIgnorePatterns: ['/node_modules/', 'randomWalk'] },
     createPhoneProject('android'),
   ],
+  maxWorkers: '100%',
   // The first test of a preset also transforms React Native when the cache is cold.
   testTimeout: 120_000,
 };

@@ -64,7 +64,7 @@ for (const [name, direction] of Object.entries({ Sirius: SIRIUS, Jupiter: JUPITE
 
 for (const [name, scene] of Object.entries({ Sirius: SIRIUS, Vega: VEGA_BEFORE_DAWN })) {
   test(`labels ${name} at night, until star labels are switched off`, async ({ page }) => {
-    await openApp(page, { ...scene, settings: { fovDeg: 25 } });
+    await openApp(page, { ...scene, settings: { fovDeg: 25, magLimit: 3 } });
     await expect.poll(() => countLabelPixels(page)).toBeGreaterThan(15);
     await tapSwitch(page, 'Star labels');
     await expect.poll(() => countLabelPixels(page)).toBeLessThan(5);

@@ -5,3 +5,6 @@ export const drawGaussian = (sigma: number): number =>
   sigma *
   Math.sqrt(-2 * Math.log(1 - MathUtils.seededRandom())) *
   Math.cos(2 * Math.PI * MathUtils.seededRandom());
+
+export const drawUniform = (min: number, max: number): number =>
+  MathUtils.lerp(min, max, MathUtils.seededRandom());

@@ -26,14 +26,15 @@ export const lookAround =
   (startS = 0) =>
   (timeS) => {
     const elapsedS = Math.max(0, timeS - startS);
-    const sweep = (amplitudeDeg, periodS) =>
+    const computeOscillationDeg = (amplitudeDeg, periodS) =>
       amplitudeDeg *
       MathUtils.smoothstep(elapsedS, 0, 2) *
       Math.sin((2 * Math.PI * elapsedS) / periodS);
     return {
-      altitudeDeg: START_POSE.altitudeDeg + sweep(35, 17),
-      azimuthDeg: START_POSE.azimuthDeg + sweep(150, 61) + sweep(25, 11),
-      rollDeg: sweep(10, 7),
+      altitudeDeg: START_POSE.altitudeDeg + computeOscillationDeg(35, 17),
+      azimuthDeg:
+        START_POSE.azimuthDeg + computeOscillationDeg(150, 61) + computeOscillationDeg(25, 11),
+      rollDeg: computeOscillationDeg(10, 7),
     };
   };
 

@@ -7,7 +7,7 @@ import type { Matrix3 } from 'three';
 import { computeFigureToJ2000 } from '@/catalog/figureFrame';
 import type { ArtAnchor, Catalog, Constellation } from '@/types/catalog';
 
-export const ASSETS_DIRECTORY = path.join(__dirname, '..', '..', 'assets');
+import { ASSETS_DIRECTORY } from '../../dev/nodeAssets';
 
 /** Side of a source's viewBox. */
 export const FRAME_SIZE_PX = 512;

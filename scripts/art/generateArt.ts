@@ -7,8 +7,8 @@ import sharp, { type Region } from 'sharp';
 import { loadCatalog } from '@/catalog/loadCatalog';
 import type { ArtTile, UnitBounds } from '@/types/catalog';
 
-import { readDataAsset } from '../../dev/nodeAssets';
-import { ASSETS_DIRECTORY, FRAME_SIZE_PX, rasterizeFigure, readAllFigures } from './figureSource';
+import { ASSETS_DIRECTORY, readDataAsset } from '../../dev/nodeAssets';
+import { FRAME_SIZE_PX, rasterizeFigure, readAllFigures } from './figureSource';
 import { measureFigure } from './measureFigure';
 import { ATLAS_SIZE_PX, CHANNEL_COUNT, packTiles, type TileLayout } from './packTiles';
 

@@ -12,7 +12,7 @@ import {
   stepHours,
 } from './time';
 
-const MADRID = 'Europe/Madrid';
+const MADRID_ZONE = 'Europe/Madrid';
 
 let nowMs;
 const clock = { getNowMs: () => nowMs };
@@ -26,13 +26,13 @@ beforeEach(() => {
 
 describe('manual time', () => {
   it('stands still while the clock runs', () => {
-    stepHours(clock, 1, MADRID);
+    stepHours(clock, 1, MADRID_ZONE);
     nowMs += 60_000;
     expect(getSkyUtc()).toBe('2027-01-15T23:00Z');
   });
 
   it('follows the clock again after returnToLiveTime', () => {
-    startPlayback(clock, 1, MADRID);
+    startPlayback(clock, 1, MADRID_ZONE);
     returnToLiveTime();
     nowMs += 60_000;
     expect(getSkyUtc()).toBe('2027-01-15T22:01Z');
@@ -41,9 +41,9 @@ describe('manual time', () => {
   it.each(['2027-03-28T00:30Z', '2027-10-31T00:30Z'])(
     'returns to %s after +1 and −1 hour across a clock change',
     (startUtc) => {
-      setManualTime(Date.parse(startUtc), MADRID);
-      stepHours(clock, 1, MADRID);
-      stepHours(clock, -1, MADRID);
+      setManualTime(Date.parse(startUtc), MADRID_ZONE);
+      stepHours(clock, 1, MADRID_ZONE);
+      stepHours(clock, -1, MADRID_ZONE);
       expect(getSkyUtc()).toBe(startUtc);
     },
   );
@@ -75,13 +75,13 @@ describe('playback', () => {
     ['day', 1, '2027-01-17T22:00Z'],
   ])('at speed %s in direction %i reaches %s in 2 s', (speed, direction, expectedUtc) => {
     setPlaybackSpeed(clock, speed);
-    startPlayback(clock, direction, MADRID);
+    startPlayback(clock, direction, MADRID_ZONE);
     nowMs += 2000;
     expect(getSkyUtc()).toBe(expectedUtc);
   });
 
   it('does not write the store when a frame reads the time', () => {
-    startPlayback(clock, 1, MADRID);
+    startPlayback(clock, 1, MADRID_ZONE);
     const initialState = useTimeStore.getState();
     nowMs += 16;
     getSkyUtcMs(clock);
@@ -89,7 +89,7 @@ describe('playback', () => {
   });
 
   it('applies a new speed only from the change on', () => {
-    startPlayback(clock, 1, MADRID);
+    startPlayback(clock, 1, MADRID_ZONE);
     nowMs += 1000;
     setPlaybackSpeed(clock, 'hour');
     nowMs += 1000;
@@ -97,15 +97,15 @@ describe('playback', () => {
   });
 
   it('reverses from the time that it has reached', () => {
-    startPlayback(clock, 1, MADRID);
+    startPlayback(clock, 1, MADRID_ZONE);
     nowMs += 3000;
-    startPlayback(clock, -1, MADRID);
+    startPlayback(clock, -1, MADRID_ZONE);
     nowMs += 1000;
     expect(getSkyUtc()).toBe('2027-01-15T22:20Z');
   });
 
   it('keeps the time of the pause', () => {
-    startPlayback(clock, 1, MADRID);
+    startPlayback(clock, 1, MADRID_ZONE);
     nowMs += 1000;
     pausePlayback(clock);
     nowMs += 3_600_000;

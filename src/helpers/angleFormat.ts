@@ -39,14 +39,14 @@ export const formatDeclination = (decDeg: number): string => {
 };
 
 /** Rounds `value` to `digitCount` significant digits. */
-export const roundToDigits = (value: number, digitCount: number): number =>
+export const roundToSignificantDigits = (value: number, digitCount: number): number =>
   Number(value.toPrecision(digitCount));
 
 /** Returns two significant digits, in degrees, arcminutes or arcseconds. */
 export const formatAngularSize = (sizeArcmin: number): string => {
-  if (sizeArcmin >= 60) return `${roundToDigits(sizeArcmin / 60, 2)}°`;
-  if (sizeArcmin >= 1) return `${roundToDigits(sizeArcmin, 2)}′`;
-  return `${roundToDigits(sizeArcmin * 60, 2)}″`;
+  if (sizeArcmin >= 60) return `${roundToSignificantDigits(sizeArcmin / 60, 2)}°`;
+  if (sizeArcmin >= 1) return `${roundToSignificantDigits(sizeArcmin, 2)}′`;
+  return `${roundToSignificantDigits(sizeArcmin * 60, 2)}″`;
 };
 
 /** Returns the nearest of eight compass points: 0 is north, 1 north-east and 7 north-west. */

@@ -129,12 +129,17 @@ describe('parseCoordinatePair', () => {
   });
 
   it('reads back the coordinates that the app displays', () => {
-    const hundredths = (limit) => fc.integer({ min: -limit, max: limit }).map((n) => n / 100);
+    const generateHundredths = (limit) =>
+      fc.integer({ min: -limit, max: limit }).map((n) => n / 100);
     fc.assert(
-      fc.property(hundredths(9000), hundredths(18000), (latitudeDeg, longitudeDeg) => {
-        const coordinates = { latitudeDeg, longitudeDeg };
-        expect(parseCoordinatePair(formatCoordinates(coordinates))).toEqual(coordinates);
-      }),
+      fc.property(
+        generateHundredths(9000),
+        generateHundredths(18000),
+        (latitudeDeg, longitudeDeg) => {
+          const coordinates = { latitudeDeg, longitudeDeg };
+          expect(parseCoordinatePair(formatCoordinates(coordinates))).toEqual(coordinates);
+        },
+      ),
       PROPERTY_OPTIONS,
     );
   });

@@ -75,13 +75,13 @@ it('drops the stored time zone of a place that is moved to another zone', () => 
 });
 
 it('saves an unedited place as it was', () => {
-  const decimal = (min, max, scale) =>
+  const generateDecimal = (min, max, scale) =>
     fc.integer({ min: min * scale, max: max * scale }).map((count) => count / scale);
   const places = fc.record({
     name: fc.constant('Site'),
-    latitudeDeg: decimal(-90, 90, 1e6),
-    longitudeDeg: decimal(-180, 180, 1e6),
-    elevationM: decimal(-500, 9000, 10),
+    latitudeDeg: generateDecimal(-90, 90, 1e6),
+    longitudeDeg: generateDecimal(-180, 180, 1e6),
+    elevationM: generateDecimal(-500, 9000, 10),
     timeZone: fc.constantFrom('UTC', 'Europe/Madrid', 'Mars/Olympus_Mons'),
   });
   fc.assert(

@@ -15,7 +15,7 @@ export interface TonightInputs {
   position: GeoPosition;
 }
 
-const isSamePosition = (first: GeoPosition, second: GeoPosition): boolean =>
+const isWithinTolerance = (first: GeoPosition, second: GeoPosition): boolean =>
   Math.abs(first.latitudeDeg - second.latitudeDeg) < POSITION_TOLERANCE_DEG &&
   Math.abs(first.longitudeDeg - second.longitudeDeg) < POSITION_TOLERANCE_DEG;
 
@@ -34,7 +34,7 @@ export const useTonightInputs = (isVisible: boolean): TonightInputs | null => {
       setInputs((previous) => ({
         utcMs,
         position:
-          previous && isSamePosition(previous.position, observer) ? previous.position : observer,
+          previous && isWithinTolerance(previous.position, observer) ? previous.position : observer,
       })),
     );
   }, [clock, observer, isVisible]);

@@ -1,10 +1,10 @@
+import { MADRID } from '@/astronomy/fixtures/scenes';
 import { loadCatalog } from '@/catalog/loadCatalog';
 import { getObjectName } from '@/catalog/skyObjects';
 
 import { readDataAsset } from '../../dev/nodeAssets';
 import { listAlignmentTargets } from './alignmentTargets';
 
-const MADRID = { latitudeDeg: 40.42, longitudeDeg: -3.7, elevationM: 0 };
 const WINTER_NIGHT = '2027-01-15T22:00Z';
 
 let catalog;

@@ -22,14 +22,13 @@ export const listAlignmentTargets = (
   const sun = computeObjectPosition(getBody('sun'), utcMs, position);
   const isTarget = (candidate: BrightObject): boolean =>
     candidate.object.kind !== 'deepSky' &&
-    candidate.magnitude <= MAX_TARGET_MAGNITUDE &&
     candidate.visibilityMargin > 0 &&
     candidate.altitudeDeg >= TARGET_ALTITUDE_RANGE_DEG.min &&
     candidate.altitudeDeg <= TARGET_ALTITUDE_RANGE_DEG.max &&
     computeSeparationDeg(convertHorizontalToVector(candidate), sun.direction) >=
       MIN_SUN_SEPARATION_DEG;
 
-  return listBrightObjects(catalog, utcMs, position)
+  return listBrightObjects(catalog, utcMs, position, MAX_TARGET_MAGNITUDE)
     .filter(isTarget)
     .sort((first, second) => first.magnitude - second.magnitude);
 };

@@ -32,11 +32,12 @@ const computeAirmass = (altitudeDeg: number): number => {
   return 1 / (sinAltitude + 0.025 * Math.exp(-11 * sinAltitude));
 };
 
-/** Returns the bodies, stars and deep-sky objects to magnitude 4 that are above the horizon. */
+/** Returns the bodies, stars and deep-sky objects to `maxMagnitude` that are above the horizon. */
 export const listBrightObjects = (
   catalog: Catalog,
   utcMs: number,
   position: GeoPosition,
+  maxMagnitude = MAX_MAGNITUDE,
 ): BrightObject[] => {
   const sun = computeObjectPosition(getBody('sun'), utcMs, position);
   const twilightLimit = DAYLIGHT_LIMIT - LIMIT_PER_SUN_DEG * sun.altitudeDeg;
@@ -56,14 +57,14 @@ export const listBrightObjects = (
 
   for (const body of catalog.bodies) {
     const { magnitude, ...coordinates } = computeObjectPosition(body, utcMs, position);
-    if (magnitude !== null && magnitude <= MAX_MAGNITUDE) addObject(body, magnitude, coordinates);
+    if (magnitude !== null && magnitude <= maxMagnitude) addObject(body, magnitude, coordinates);
   }
 
   const j2000ToHorizontal = computeJ2000ToHorizontal(utcMs, position);
-  const faintStarIndex = catalog.stars.findIndex((star) => star.magnitude > MAX_MAGNITUDE);
+  const faintStarIndex = catalog.stars.findIndex((star) => star.magnitude > maxMagnitude);
   const direction = new Vector3();
   for (const object of [...catalog.stars.slice(0, faintStarIndex), ...catalog.deepSkyObjects]) {
-    if (object.magnitude === null || object.magnitude > MAX_MAGNITUDE) continue;
+    if (object.magnitude === null || object.magnitude > maxMagnitude) continue;
     computeFixedDirection(object, utcMs, direction).applyMatrix3(j2000ToHorizontal);
     const { altitudeDeg, azimuthDeg } = convertVectorToHorizontal(direction);
     addObject(object, object.magnitude, { altitudeDeg: applyRefraction(altitudeDeg), azimuthDeg });

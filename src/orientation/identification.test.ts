@@ -1,3 +1,4 @@
+import { MADRID } from '@/astronomy/fixtures/scenes';
 import { loadCatalog } from '@/catalog/loadCatalog';
 import { getObjectName } from '@/catalog/skyObjects';
 
@@ -5,7 +6,6 @@ import { readDataAsset } from '../../dev/nodeAssets';
 import { listBrightObjects } from './brightObjects';
 import { identifyObjects } from './identification';
 
-const MADRID = { latitudeDeg: 40.42, longitudeDeg: -3.7, elevationM: 0 };
 const COMPASS_SIGMA_DEG = 10;
 /** Sirius is 6° to its east. */
 const MIRZAM = { altitudeDeg: 29.9, azimuthDeg: 164.1 };

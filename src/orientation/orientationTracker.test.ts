@@ -6,7 +6,7 @@ import { drawGaussian } from '../../dev/sensors/noise';
 import { addTurn } from '../../dev/sensors/phoneMotion';
 import { createTrackerRig, START_POSE, turnField } from '../../dev/testing/trackerRig';
 
-const tremble = (timeS) => ({
+const computeTremorPose = (timeS) => ({
   ...START_POSE,
   azimuthDeg: START_POSE.azimuthDeg + 0.2 * Math.sin(2 * Math.PI * 8 * timeS),
 });
@@ -80,7 +80,7 @@ describe('smoothing', () => {
   });
 
   it('removes most of an 8 Hz hand tremor of 0.14° RMS', () => {
-    const rig = createTrackerRig({ motion: tremble });
+    const rig = createTrackerRig({ motion: computeTremorPose });
     rig.runFor(5);
     expect(computeAzimuthRmsDeg(rig.runFor(2).frames, START_POSE.azimuthDeg)).toBeLessThan(0.05);
   });
@@ -117,7 +117,7 @@ describe.each([0, 90, 270])('with the screen rotated by %d°', (rollDeg) => {
 
 describe('isAtRest', () => {
   it('is true for a trembling hand', () => {
-    const rig = createTrackerRig({ motion: tremble });
+    const rig = createTrackerRig({ motion: computeTremorPose });
     rig.runFor(1);
     expect(rig.tracker.isAtRest()).toBe(true);
   });

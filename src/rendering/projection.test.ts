@@ -8,15 +8,18 @@ const LANDSCAPE = { widthPt: 800, heightPt: 400, pixelRatio: 2 };
 const SIN_30 = 0.5;
 const COS_30 = Math.cos(MathUtils.degToRad(30));
 
-const project = (direction, fovDeg, viewport = PORTRAIT) =>
+const projectDirection = (direction, fovDeg, viewport = PORTRAIT) =>
   projectToScreen(direction, fovDeg, viewport, new Vector2());
 
 it('spans the width with the field of view in portrait', () => {
-  expect(project(new Vector3(SIN_30, 0, -COS_30), 60)).toEqual({ x: expect.closeTo(400), y: 400 });
+  expect(projectDirection(new Vector3(SIN_30, 0, -COS_30), 60)).toEqual({
+    x: expect.closeTo(400),
+    y: 400,
+  });
 });
 
 it('spans the height with the field of view in landscape', () => {
-  expect(project(new Vector3(0, SIN_30, -COS_30), 60, LANDSCAPE)).toEqual({
+  expect(projectDirection(new Vector3(0, SIN_30, -COS_30), 60, LANDSCAPE)).toEqual({
     x: 400,
     y: expect.closeTo(0),
   });
@@ -24,7 +27,7 @@ it('spans the height with the field of view in landscape', () => {
 
 it('keeps the direction behind the camera finite', () => {
   expect(
-    project(new Vector3(0, 0, 1), 100)
+    projectDirection(new Vector3(0, 0, 1), 100)
       .toArray()
       .every(Number.isFinite),
   ).toBe(true);
@@ -40,16 +43,18 @@ it('returns to every screen point from its direction', () => {
   const property = fc.property(screenPoints, ({ xPt, yPt, fovDeg }) => {
     const direction = unprojectFromScreen(xPt, yPt, fovDeg, PORTRAIT, new Vector3());
     expect(direction.length()).toBeCloseTo(1, 10);
-    expect(project(direction, fovDeg).distanceTo(new Vector2(xPt, yPt))).toBeLessThan(1e-6);
+    expect(projectDirection(direction, fovDeg).distanceTo(new Vector2(xPt, yPt))).toBeLessThan(
+      1e-6,
+    );
   });
   fc.assert(property, { seed: 1 });
 });
 
 it('keeps shapes true: the scale is the same along x and y everywhere', () => {
   const property = fc.property(screenPoints, ({ xPt, yPt, fovDeg }) => {
-    const unproject = (x, y) => unprojectFromScreen(x, y, fovDeg, PORTRAIT, new Vector3());
-    const widthRad = unproject(xPt - 1, yPt).angleTo(unproject(xPt + 1, yPt));
-    const heightRad = unproject(xPt, yPt - 1).angleTo(unproject(xPt, yPt + 1));
+    const unprojectPoint = (x, y) => unprojectFromScreen(x, y, fovDeg, PORTRAIT, new Vector3());
+    const widthRad = unprojectPoint(xPt - 1, yPt).angleTo(unprojectPoint(xPt + 1, yPt));
+    const heightRad = unprojectPoint(xPt, yPt - 1).angleTo(unprojectPoint(xPt, yPt + 1));
     expect(widthRad / heightRad).toBeCloseTo(1, 4);
   });
   fc.assert(property, { seed: 1 });

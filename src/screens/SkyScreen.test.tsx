@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { BackHandler, FlatList } from 'react-native';
 
 import { createMemoryStorage } from '../../dev/createMemoryStorage';
+import { pressControl } from '../../dev/testing/formActions';
 import {
   advanceTime,
   createGlContext,
@@ -20,11 +21,6 @@ import {
 } from '../../dev/testing/skyGestures';
 
 const SIRIUS_DIRECTION = { altitudeDeg: 29.9, azimuthDeg: 157.6 };
-
-const pressControl = async (name, role = 'button') => {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(50);
-};
 
 const getReadout = () => screen.getByLabelText('View direction');
 

@@ -12,8 +12,6 @@ export interface Pixel extends Point {
   brightness: number;
 }
 
-export type Picture = ReturnType<typeof createPicture>;
-
 /** `data` holds RGBA rows, bottom row first. */
 export const createPicture = (
   data: Uint8Array,

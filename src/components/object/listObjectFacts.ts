@@ -1,6 +1,6 @@
 import { KM_PER_AU } from '@/astronomy/constants';
 import { getObjectDesignations, getObjectName } from '@/catalog/skyObjects';
-import { formatAngularSize, roundToDigits } from '@/helpers/angleFormat';
+import { formatAngularSize, roundToSignificantDigits } from '@/helpers/angleFormat';
 import { getObjectType } from '@/helpers/objectType';
 import { i18n } from '@/locales/i18n';
 
@@ -29,15 +29,17 @@ const describeStarColor = (bvColor: number): string => {
 const describeDistance = ({ object, bodyState }: ObjectDetails): string | null => {
   if (object.kind === 'star' && object.distanceLy !== null) {
     // The parallax of a distant star supports no more than two digits.
-    return i18n.t('object:values.lightYears', { value: roundToDigits(object.distanceLy, 2) });
+    return i18n.t('object:values.lightYears', {
+      value: roundToSignificantDigits(object.distanceLy, 2),
+    });
   }
   if (!bodyState) return null;
 
   const distanceKm = bodyState.distanceAu * KM_PER_AU;
   return getObjectType(object) === 'moon'
-    ? i18n.t('object:values.km', { value: roundToDigits(distanceKm, 4) })
+    ? i18n.t('object:values.km', { value: roundToSignificantDigits(distanceKm, 4) })
     : i18n.t('object:values.millionKm', {
-        value: roundToDigits(distanceKm / 1e6, 3),
+        value: roundToSignificantDigits(distanceKm / 1e6, 3),
         distanceAu: bodyState.distanceAu.toFixed(2),
       });
 };

@@ -1,11 +1,10 @@
+import { MADRID, TROMSO } from '@/astronomy/fixtures/scenes';
 import { listNightMilestones } from '@/components/time/listNightMilestones';
 import { createTimeFormat } from '@/helpers/timeFormat';
 
 import { computeTonight } from './computeTonight';
 import { describeNight } from './describeNight';
 
-const MADRID = { latitudeDeg: 40.42, longitudeDeg: -3.7, elevationM: 0 };
-const TROMSO = { latitudeDeg: 69.65, longitudeDeg: 18.96, elevationM: 0 };
 const TIME_FORMAT = createTimeFormat('Europe/Madrid', { locale: 'en-GB', uses24HourClock: true });
 
 const getNight = (utc, position) => computeTonight(Date.parse(utc), position).night;

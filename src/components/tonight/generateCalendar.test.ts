@@ -1,3 +1,4 @@
+import { MADRID } from '@/astronomy/fixtures/scenes';
 import { computeNight } from '@/astronomy/night';
 import { computeObjectPosition } from '@/astronomy/objectPosition';
 import { getBody } from '@/catalog/bodies';
@@ -8,7 +9,6 @@ import { readDataAsset } from '../../../dev/nodeAssets';
 import { describeEvent } from './describeEvent';
 import { generateCalendar, groupUpcomingEntries } from './generateCalendar';
 
-const MADRID = { latitudeDeg: 40.42, longitudeDeg: -3.7, elevationM: 0 };
 const TIME_ZONE = 'Europe/Madrid';
 const TIME_FORMAT = createTimeFormat(TIME_ZONE, { locale: 'en-GB', uses24HourClock: true });
 

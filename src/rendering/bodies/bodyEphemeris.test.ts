@@ -1,6 +1,7 @@
 import { Vector3 } from 'three';
 
 import * as bodyState from '@/astronomy/bodyState';
+import { CAPE_TOWN, MADRID } from '@/astronomy/fixtures/scenes';
 import { computeJ2000ToHorizontal, computeSeparationDeg } from '@/astronomy/frames';
 import { BODIES } from '@/catalog/bodies';
 import { DAY_MS, HOUR_MS } from '@/helpers/timeUnits';
@@ -9,8 +10,6 @@ import { applyInverseRotation } from '../skyView';
 import { createBodyEphemeris } from './bodyEphemeris';
 
 const START_UTC_MS = Date.parse('2027-01-15T22:00Z');
-const MADRID = { latitudeDeg: 40.42, longitudeDeg: -3.7, elevationM: 0 };
-const CAPE_TOWN = { latitudeDeg: -33.92, longitudeDeg: 18.42, elevationM: 0 };
 
 const computeBodyState = jest.spyOn(bodyState, 'computeBodyState');
 

@@ -18,7 +18,11 @@ const startController = () => {
   let frameTimeMs = 0;
   return (scene, elapsedMs = 100) => {
     controller.invalidateLayout();
-    controller.update(buildSceneView(catalog, scene), (frameTimeMs += elapsedMs), true);
+    const view = buildSceneView(catalog, scene);
+    frameTimeMs += elapsedMs;
+    // One update selects the labels, and the next lays them out.
+    controller.update(view, frameTimeMs, true);
+    controller.update(view, frameTimeMs, true);
     return controller.getDrawnLabels();
   };
 };

@@ -3,10 +3,17 @@ import type { Catalog } from '@/types/catalog';
 import type { SkyView } from '../skyView';
 import { FADE_DURATION_MS } from '../timing/layerFades';
 import type { SkyStrings } from '../types';
+import type { Label } from './label';
 import { createLabelSelector } from './labelSelector';
 import { type DrawnLabel, transitionLabels } from './labelTransitions';
 
 const LAYOUT_INTERVAL_MS = 100;
+
+/** Labels with their screen positions in `view`. */
+interface LabelSelection {
+  labels: Label[];
+  view: SkyView;
+}
 
 /** Decides when labels are laid out, and holds the result. */
 export interface LabelController {
@@ -29,27 +36,37 @@ export const createLabelController = (catalog: Catalog, strings: SkyStrings): La
   let layoutAgeMs = 0;
   let isLayoutStale = false;
   let hasFades = false;
+  let pendingSelection: LabelSelection | null = null;
+
+  const layOutSelection = (
+    { labels, view }: LabelSelection,
+    frameTimeMs: number,
+    isAnimated: boolean,
+  ): void => {
+    drawnLabels = transitionLabels(labels, drawnLabels, view, layoutAgeMs, isAnimated);
+    hasFades = drawnLabels.some(({ opacity, targetOpacity }) => opacity !== targetOpacity);
+    layoutTimeMs = frameTimeMs;
+    layoutAgeMs = 0;
+    pendingSelection = null;
+  };
 
   return {
     needsFrame: (frameTimeMs) =>
+      pendingSelection !== null ||
       (hasFades && layoutAgeMs < FADE_DURATION_MS) ||
       (isLayoutStale && frameTimeMs - layoutTimeMs >= LAYOUT_INTERVAL_MS),
 
     update(view, frameTimeMs, isAnimated) {
       layoutAgeMs = frameTimeMs - layoutTimeMs;
-      if (!isLayoutStale || layoutAgeMs < LAYOUT_INTERVAL_MS) return;
-
-      drawnLabels = transitionLabels(
-        selectLabels(view),
-        drawnLabels,
-        view,
-        layoutAgeMs,
-        isAnimated,
-      );
-      hasFades = drawnLabels.some(({ opacity, targetOpacity }) => opacity !== targetOpacity);
-      layoutTimeMs = frameTimeMs;
-      layoutAgeMs = 0;
-      isLayoutStale = false;
+      if (pendingSelection) {
+        layOutSelection(pendingSelection, frameTimeMs, isAnimated);
+      } else if (isLayoutStale && layoutAgeMs >= LAYOUT_INTERVAL_MS) {
+        const selection = { labels: selectLabels(view), view };
+        isLayoutStale = false;
+        // Selection and layout cost about the same, so an animation spreads them over two frames.
+        if (isAnimated) pendingSelection = selection;
+        else layOutSelection(selection, frameTimeMs, false);
+      }
     },
 
     invalidateLayout() {
