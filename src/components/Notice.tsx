@@ -23,7 +23,7 @@ export const Notice = ({ message, icon, actions = [], onDismiss }: NoticeProps):
   return (
     <View
       role="alert"
-      className="w-full max-w-md flex-row items-center gap-2 self-center rounded-3xl border border-hairline bg-surface/95 pl-4 pr-1"
+      className="w-full max-w-2xl flex-row items-center gap-2 self-center rounded-3xl border border-hairline bg-surface/95 pl-4 pr-1"
     >
       {icon && <Icon name={icon} color="warning" sizePt={20} />}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-4">

@@ -53,19 +53,24 @@ export const SelectionPill = ({ object }: { object: SkyObject }): ReactElement =
       aria-label={t('selection.label')}
       className="w-full max-w-md flex-row items-center gap-1 self-center rounded-3xl border border-hairline bg-surface/90 pl-4 pr-1"
     >
-      <Touchable className="flex-1 justify-center py-1" onPress={() => selectObject(object)}>
-        <Typography variant="label">{getObjectName(object)}</Typography>
-        <Typography variant="caption" color={horizonNote ? 'warning' : 'muted'}>
-          {horizonNote ?? getTypeLabel(object)}
-        </Typography>
-      </Touchable>
-      {(trackingMode === 'paused' || trackingMode === 'manual') && (
-        <Touchable className="justify-center px-2" onPress={() => resumeTracking(storage)}>
-          <Typography variant="label" color="accent">
-            {t('selection.guide')}
+      <View className="flex-1 flex-row flex-wrap gap-x-2">
+        <Touchable
+          className="shrink grow basis-44 justify-center py-1"
+          onPress={() => selectObject(object)}
+        >
+          <Typography variant="label">{getObjectName(object)}</Typography>
+          <Typography variant="caption" color={horizonNote ? 'warning' : 'muted'}>
+            {horizonNote ?? getTypeLabel(object)}
           </Typography>
         </Touchable>
-      )}
+        {(trackingMode === 'paused' || trackingMode === 'manual') && (
+          <Touchable className="justify-center" onPress={() => resumeTracking(storage)}>
+            <Typography variant="label" color="accent">
+              {t('selection.guide')}
+            </Typography>
+          </Touchable>
+        )}
+      </View>
       <IconButton icon="close" label={t('selection.clear')} onPress={clearSelection} />
     </View>
   );

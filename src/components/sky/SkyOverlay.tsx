@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { type LayoutRectangle, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Camera } from '@/camera/camera';
@@ -7,6 +7,7 @@ import { LocationNotice } from '@/components/location/LocationNotice';
 import { PassThroughView } from '@/components/PassThroughView';
 import { SensorNotices } from '@/components/sensors/SensorNotices';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useScrollProps } from '@/hooks/useScrollProps';
 import { useTabBarInsets } from '@/hooks/useTabBarInsets';
 import type { OrientationTracker } from '@/orientation/orientationTracker';
 import type { Viewport } from '@/rendering/types';
@@ -28,6 +29,7 @@ interface SkyOverlayProps {
 /** Everything that floats over the sky, clear of the system bars and the tab bar. */
 export const SkyOverlay = ({ camera, tracker, viewport }: SkyOverlayProps): ReactElement => {
   const safeArea = useSafeAreaInsets();
+  const scrollProps = useScrollProps();
   const tabBar = useTabBarInsets();
   const selectedObject = useViewStore((view) => view.selectedObject);
   const [uncoveredArea, setUncoveredArea] = useState<LayoutRectangle | null>(null);
@@ -45,9 +47,17 @@ export const SkyOverlay = ({ camera, tracker, viewport }: SkyOverlayProps): Reac
       }}
     >
       <TopStrip />
-      {!isLandscape && selectionPill}
-      <LocationNotice />
-      <SensorNotices tracker={tracker} />
+      {/* With large text the notices scroll, so that the controls stay on the screen. */}
+      <ScrollView
+        className="shrink grow-0"
+        contentContainerClassName="gap-2"
+        alwaysBounceVertical={false}
+        {...scrollProps}
+      >
+        {!isLandscape && selectionPill}
+        <LocationNotice />
+        <SensorNotices tracker={tracker} />
+      </ScrollView>
       <View
         className="pointer-events-none flex-1"
         onLayout={({ nativeEvent }) => setUncoveredArea(nativeEvent.layout)}
