@@ -5,7 +5,7 @@ import { getViewDirection } from '@/camera/levelView';
 import { computeMagneticModel } from '@/orientation/magneticModel';
 import { OrientationTracker } from '@/orientation/orientationTracker';
 
-import { drawGaussian } from '../sensors/noise';
+import { generateGaussian } from '../sensors/noise';
 import { SENSOR_SETS } from '../sensors/sensorScenario';
 import { simulateSamples } from '../sensors/sensorSimulator';
 
@@ -48,7 +48,7 @@ export const createSensorErrors = (platform, magnetUt = [0, 0, 0]) => {
     accelerometer: [0, 0, 0],
     magnetometer: magnetUt,
   };
-  return (kind) => offsets[kind].map((offset) => offset + drawGaussian(NOISE_SIGMAS[kind]));
+  return (kind) => offsets[kind].map((offset) => offset + generateGaussian(NOISE_SIGMAS[kind]));
 };
 
 /** Connects a simulated phone to a tracker. The noise is the same in every run. */

@@ -37,7 +37,7 @@ const LINE_CASES = {
 };
 
 for (const [layerName, [pointOnLine, freePoint]] of Object.entries(LINE_CASES)) {
-  test(`the ${layerName} layer draws its line in the right place`, async ({ sky }) => {
+  test(`the ${layerName} layer draws its line at the expected position`, async ({ sky }) => {
     const epoch = { utc: '2000-01-15T22:00Z' };
     const scene = {
       ...NO_TEXT,

@@ -1,4 +1,4 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import sharp from 'sharp';
@@ -55,9 +55,7 @@ export const readFigure = (catalog: Catalog, record: Constellation): Figure => {
 };
 
 export const readAllFigures = (catalog: Catalog): Figure[] =>
-  catalog.constellations
-    .filter((constellation) => existsSync(getSourcePath(constellation)))
-    .map((constellation) => readFigure(catalog, constellation));
+  catalog.constellations.map((constellation) => readFigure(catalog, constellation));
 
 export const findConstellation = (catalog: Catalog, id: string | undefined): Constellation => {
   const constellation = catalog.constellations.find((candidate) => candidate.id === id);

@@ -8,7 +8,13 @@ import { computeFigureToJ2000 } from '@/catalog/figureFrame';
 import { loadCatalog } from '@/catalog/loadCatalog';
 
 import { readDataAsset } from '../../dev/nodeAssets';
-import { EMPTY_ALPHA, getSourcePath, readAllFigures, readFigure } from './figureSource';
+import {
+  EMPTY_ALPHA,
+  FRAME_SIZE_PX,
+  getSourcePath,
+  readAllFigures,
+  readFigure,
+} from './figureSource';
 import { listLineStars, projectStarsToFrame } from './frameStars';
 
 let catalog;
@@ -100,7 +106,8 @@ it('has atlas pixels within 8 source pixels of every line star brighter than mag
   const isDrawnAt = ({ figureBounds, atlasBounds, channelIndex }, pointPx) => {
     const fractions = [0, 1].map(
       (axis) =>
-        (pointPx[axis] / 512 - figureBounds[axis]) / (figureBounds[axis + 2] - figureBounds[axis]),
+        (pointPx[axis] / FRAME_SIZE_PX - figureBounds[axis]) /
+        (figureBounds[axis + 2] - figureBounds[axis]),
     );
     const [column, row] = fractions.map((fraction, axis) =>
       Math.floor(

@@ -5,13 +5,14 @@ import path from 'node:path';
 import type { CatalogAssetName, CatalogAssets } from '@/catalog/assetFormats';
 import { createStar } from '@/catalog/loadCatalog';
 
+import { ASSETS_DIRECTORY } from '../../dev/nodeAssets';
 import { buildAsterisms } from './buildAsterisms';
 import { buildBoundaries } from './buildBoundaries';
 import { buildConstellations, readConstellationNames } from './buildConstellations';
 import { buildDeepSkyObjects } from './buildDeepSky';
 import { buildStarRows } from './buildStars';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'assets', 'data');
+const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'data');
 
 const writeAsset = <Name extends CatalogAssetName>(
   name: Name,

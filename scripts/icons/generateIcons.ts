@@ -6,7 +6,9 @@ import sharp, { type Sharp } from 'sharp';
 import { LOGO_SVG } from '@/theme/logoSvg';
 import { createPalette } from '@/theme/palette';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '..', '..', 'assets', 'icons');
+import { ASSETS_DIRECTORY } from '../../dev/nodeAssets';
+
+const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'icons');
 const ICON_SIZE_PX = 1024;
 
 const palette = createPalette(null);

@@ -1,9 +1,10 @@
 import path from 'node:path';
 
+import { ASSETS_DIRECTORY } from '../../dev/nodeAssets';
 import { writeBodyAtlas } from './bodyAtlas';
 import { writeMilkyWay } from './milkyWay';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/textures');
+const OUTPUT_DIRECTORY = path.join(ASSETS_DIRECTORY, 'textures');
 
 const sourceDirectory = process.argv[2];
 if (!sourceDirectory) {

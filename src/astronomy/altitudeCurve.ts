@@ -12,7 +12,7 @@ export const computeAltitudeCurve = (
   object: SkyObject,
   { startUtcMs, endUtcMs }: TimeInterval,
   position: GeoPosition,
-  pointCount = 61,
+  pointCount: number,
 ): TrackPoint[] => {
   const track = createTrack(object, position);
   return Array.from({ length: pointCount }, (_, index) =>

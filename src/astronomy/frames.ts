@@ -78,3 +78,7 @@ export const convertVectorToHorizontal = ({ x, y, z }: Vector3): HorizontalCoord
 /** Returns the angle between two vectors of the same frame. */
 export const computeSeparationDeg = (first: Vector3, second: Vector3): number =>
   first.angleTo(second) * RAD2DEG;
+
+/** Returns the equivalent angle in [−180, 180). */
+export const wrapAngleDeg = (angleDeg: number): number =>
+  euclideanModulo(angleDeg + 180, 360) - 180;

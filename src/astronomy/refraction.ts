@@ -17,9 +17,6 @@ export const REFRACTION = {
   fadeEndDeg: -2,
 } as const;
 
-/** Each iteration leaves at most 0.65 of the error, which is the slope of the fade. */
-const INVERSE_ITERATION_COUNT = 30;
-
 const computeRefractionDeg = (airlessAltitudeDeg: number): number => {
   const { scaleDeg, numeratorDeg2, offsetDeg, zenithCorrectionDeg, fadeStartDeg, fadeEndDeg } =
     REFRACTION;
@@ -34,15 +31,6 @@ const computeRefractionDeg = (airlessAltitudeDeg: number): number => {
 /** Returns the altitude in degrees at which an object is seen. */
 export const applyRefraction = (airlessAltitudeDeg: number): number =>
   Math.min(airlessAltitudeDeg + computeRefractionDeg(airlessAltitudeDeg), 90);
-
-/** Inverts `applyRefraction`. The inverse in astronomy-engine never returns for the zenith. */
-export const removeRefraction = (altitudeDeg: number): number => {
-  let airlessAltitudeDeg = altitudeDeg;
-  for (let iteration = 0; iteration < INVERSE_ITERATION_COUNT; iteration += 1) {
-    airlessAltitudeDeg = altitudeDeg - computeRefractionDeg(airlessAltitudeDeg);
-  }
-  return airlessAltitudeDeg;
-};
 
 /** Refracts `direction`, an airless unit vector of the horizontal frame, in place. */
 export const refractDirection = (direction: Vector3): Vector3 => {

@@ -1,6 +1,10 @@
 import { Euler, MathUtils, Quaternion, Vector3 } from 'three';
 
-import { convertVectorToHorizontal, type HorizontalCoordinates } from '@/astronomy/frames';
+import {
+  convertVectorToHorizontal,
+  type HorizontalCoordinates,
+  wrapAngleDeg,
+} from '@/astronomy/frames';
 
 /** Beyond this altitude the view direction says too little about the azimuth. */
 const POLE_ALTITUDE_DEG = 89.5;
@@ -34,4 +38,4 @@ export const getViewCoordinates = (viewToHorizontal: Quaternion): HorizontalCoor
 
 /** Returns the shorter turn from `fromDeg` to `toDeg`, from −180° to 180°. */
 export const computeTurnDeg = (fromDeg: number, toDeg: number): number =>
-  MathUtils.euclideanModulo(toDeg - fromDeg + 180, 360) - 180;
+  wrapAngleDeg(toDeg - fromDeg);

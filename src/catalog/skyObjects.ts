@@ -1,4 +1,4 @@
-import type { Catalog, SkyObject, SkyObjectKey, Star } from '@/types/catalog';
+import type { Catalog, DeepSkyObject, SkyObject, SkyObjectKey, Star } from '@/types/catalog';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 
@@ -32,6 +32,8 @@ export const getObjectDesignations = (object: SkyObject): string[] => {
 /** Returns the proper name, or else the best known designation. */
 export const getObjectName = (object: SkyObject): string =>
   object.name ?? getObjectDesignations(object)[0] ?? object.id;
+
+export const isMessierObject = ({ id }: DeepSkyObject): boolean => /^M\d/.test(id);
 
 export const getObjectKey = ({ kind, id }: SkyObject): SkyObjectKey => `${kind}:${id}`;
 

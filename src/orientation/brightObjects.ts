@@ -8,16 +8,19 @@ import {
 import { computeFixedDirection, computeObjectPosition } from '@/astronomy/objectPosition';
 import { applyRefraction } from '@/astronomy/refraction';
 import { getBody } from '@/catalog/bodies';
+import { countStarsWithin } from '@/catalog/starCount';
 import type { Catalog, SkyObject } from '@/types/catalog';
 import type { GeoPosition } from '@/types/place';
 
 /** People do not single out a fainter object with the naked eye. */
 const MAX_MAGNITUDE = 4;
-const EXTINCTION_PER_AIRMASS = 0.2;
-/** The naked-eye limit is −4 by day, and falls by 0.8 magnitudes per degree of twilight. */
-const DAYLIGHT_LIMIT = -4;
-const NIGHT_LIMIT = 6;
-const LIMIT_PER_SUN_DEG = 0.8;
+
+// These describe the eye in the real sky. The picture has its own, which show more stars.
+const EXTINCTION_MAG_PER_AIRMASS = 0.2;
+/** The naked-eye limit is −4 by day, and 0.8 magnitudes fainter per degree of twilight. */
+const DAYLIGHT_LIMIT_MAG = -4;
+const NIGHT_LIMIT_MAG = 6;
+const LIMIT_MAG_PER_SUN_DEG = 0.8;
 
 export interface BrightObject extends HorizontalCoordinates {
   object: SkyObject;
@@ -40,8 +43,8 @@ export const listBrightObjects = (
   maxMagnitude = MAX_MAGNITUDE,
 ): BrightObject[] => {
   const sun = computeObjectPosition(getBody('sun'), utcMs, position);
-  const twilightLimit = DAYLIGHT_LIMIT - LIMIT_PER_SUN_DEG * sun.altitudeDeg;
-  const limit = MathUtils.clamp(twilightLimit, DAYLIGHT_LIMIT, NIGHT_LIMIT);
+  const twilightLimitMag = DAYLIGHT_LIMIT_MAG - LIMIT_MAG_PER_SUN_DEG * sun.altitudeDeg;
+  const limitMag = MathUtils.clamp(twilightLimitMag, DAYLIGHT_LIMIT_MAG, NIGHT_LIMIT_MAG);
   const brightObjects: BrightObject[] = [];
 
   const addObject = (
@@ -50,8 +53,8 @@ export const listBrightObjects = (
     { altitudeDeg, azimuthDeg }: HorizontalCoordinates,
   ): void => {
     if (altitudeDeg <= 0) return;
-    const extinction = EXTINCTION_PER_AIRMASS * (computeAirmass(altitudeDeg) - 1);
-    const visibilityMargin = limit - magnitude - extinction;
+    const extinctionMag = EXTINCTION_MAG_PER_AIRMASS * (computeAirmass(altitudeDeg) - 1);
+    const visibilityMargin = limitMag - magnitude - extinctionMag;
     brightObjects.push({ object, magnitude, altitudeDeg, azimuthDeg, visibilityMargin });
   };
 
@@ -61,9 +64,9 @@ export const listBrightObjects = (
   }
 
   const j2000ToHorizontal = computeJ2000ToHorizontal(utcMs, position);
-  const faintStarIndex = catalog.stars.findIndex((star) => star.magnitude > maxMagnitude);
+  const stars = catalog.stars.slice(0, countStarsWithin(catalog.stars, maxMagnitude));
   const direction = new Vector3();
-  for (const object of [...catalog.stars.slice(0, faintStarIndex), ...catalog.deepSkyObjects]) {
+  for (const object of [...stars, ...catalog.deepSkyObjects]) {
     if (object.magnitude === null || object.magnitude > maxMagnitude) continue;
     computeFixedDirection(object, utcMs, direction).applyMatrix3(j2000ToHorizontal);
     const { altitudeDeg, azimuthDeg } = convertVectorToHorizontal(direction);

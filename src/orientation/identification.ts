@@ -1,11 +1,8 @@
 import { MathUtils } from 'three';
 
-import type { HorizontalCoordinates } from '@/astronomy/frames';
+import { type HorizontalCoordinates, wrapAngleDeg } from '@/astronomy/frames';
 
 import type { BrightObject } from './brightObjects';
-import { wrapAngleRad } from './rotation';
-
-const { degToRad, radToDeg } = MathUtils;
 
 const MAX_MATCH_COUNT = 4;
 /** The user's aim and the filter's tilt error together, in any direction on the sky. */
@@ -26,8 +23,8 @@ const computeDistanceSigmas = (
   headingSigmaDeg: number,
 ): number => {
   // Toward the zenith the same aiming error spans more azimuth; a heading error does not.
-  const aimAzimuthSigmaDeg = AIM_SIGMA_DEG / Math.cos(degToRad(aim.altitudeDeg));
-  const azimuthErrorDeg = radToDeg(wrapAngleRad(degToRad(candidate.azimuthDeg - aim.azimuthDeg)));
+  const aimAzimuthSigmaDeg = AIM_SIGMA_DEG / Math.cos(MathUtils.degToRad(aim.altitudeDeg));
+  const azimuthErrorDeg = wrapAngleDeg(candidate.azimuthDeg - aim.azimuthDeg);
   return Math.hypot(
     azimuthErrorDeg / Math.hypot(headingSigmaDeg, aimAzimuthSigmaDeg),
     (candidate.altitudeDeg - aim.altitudeDeg) / AIM_SIGMA_DEG,

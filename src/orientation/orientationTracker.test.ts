@@ -2,7 +2,7 @@ import { MathUtils, Vector3 } from 'three';
 
 import { computeTurnDeg, getViewCoordinates } from '@/camera/levelView';
 
-import { drawGaussian } from '../../dev/sensors/noise';
+import { generateGaussian } from '../../dev/sensors/noise';
 import { addTurn } from '../../dev/sensors/phoneMotion';
 import { createTrackerRig, START_POSE, turnField } from '../../dev/testing/trackerRig';
 
@@ -30,7 +30,7 @@ describe('smoothing', () => {
         platform,
         availableSensors,
         motion: () => ({ altitudeDeg: 0, azimuthDeg: 0, rollDeg: 0 }),
-        getField: () => turnField(drawGaussian(2)),
+        getField: () => turnField(generateGaussian(2)),
       });
       rig.runFor(1);
       const { frames, maxErrorDeg } = rig.runFor(9);

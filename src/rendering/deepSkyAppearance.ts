@@ -1,5 +1,6 @@
 import { MathUtils } from 'three';
 
+import { isMessierObject } from '@/catalog/skyObjects';
 import type { DeepSkyObject } from '@/types/catalog';
 
 import type { SkyView } from './skyView';
@@ -22,7 +23,7 @@ export const getDeepSkyMagnitude = (object: DeepSkyObject): number =>
 /** Returns the widest field of view in which `object` is drawn. */
 export const computeMaxFovDeg = (object: DeepSkyObject): number => {
   const isWellKnown =
-    /^M\d/.test(object.id) ||
+    isMessierObject(object) ||
     (object.name !== null && (object.majorAxisArcmin ?? 0) >= LARGE_AXIS_ARCMIN);
   const magnitude = getDeepSkyMagnitude(object) + (isWellKnown ? 0 : OBSCURITY_PENALTY_MAG);
   const weight = MathUtils.inverseLerp(WIDE_VIEW.magnitude, NARROW_VIEW.magnitude, magnitude);
@@ -34,8 +35,8 @@ export const computeSemiAxesRad = ({
   majorAxisArcmin,
   minorAxisArcmin,
 }: DeepSkyObject): [number, number] => [
-  MathUtils.degToRad((majorAxisArcmin ?? 0) / 120),
-  MathUtils.degToRad((minorAxisArcmin ?? majorAxisArcmin ?? 0) / 120),
+  MathUtils.degToRad((majorAxisArcmin ?? 0) / 2 / 60),
+  MathUtils.degToRad((minorAxisArcmin ?? majorAxisArcmin ?? 0) / 2 / 60),
 ];
 
 /** Returns the mean radius of the symbol of `object`. */

@@ -1,5 +1,3 @@
-import type { Star } from '@/types/catalog';
-
 import { formatFloat } from './shaders/glsl';
 
 /** A star of magnitude 0 has this radius at `REFERENCE_FOV_DEG`. */
@@ -10,18 +8,6 @@ const ZOOM_GAIN_MAG_PER_OCTAVE = 0.75;
 const EXTINCTION_MAG_PER_AIRMASS = 0.22;
 /** Limits the airmass at the horizon to 11, which keeps low stars recognizable. */
 const AIRMASS_OFFSET = 0.1;
-
-/** Returns how many of `stars`, which are sorted by magnitude, are no fainter than `magLimit`. */
-export const countStarsWithin = (stars: Star[], magLimit: number): number => {
-  let low = 0;
-  let high = stars.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (stars[middle]!.magnitude <= magLimit) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-};
 
 /** Stars are drawn this many magnitudes brighter as the view narrows. */
 export const computeZoomGainMag = (fovDeg: number): number =>

@@ -1,5 +1,4 @@
-import { MathUtils } from 'three';
-
+import { wrapAngleDeg } from '../frames';
 import type { TimeFunction, TimeInterval } from '../timeSearch';
 import { findRoot } from '../timeSearch';
 
@@ -9,8 +8,7 @@ export const findAngleCrossing = (
   targetDeg: number,
   interval: TimeInterval,
 ): number | null => {
-  const getOffsetDeg: TimeFunction = (utcMs) =>
-    MathUtils.euclideanModulo(getAngleDeg(utcMs) - targetDeg + 180, 360) - 180;
+  const getOffsetDeg: TimeFunction = (utcMs) => wrapAngleDeg(getAngleDeg(utcMs) - targetDeg);
   // The offset also changes sign opposite the target, where it wraps around.
   return Math.abs(getOffsetDeg(interval.startUtcMs)) < 90 ? findRoot(getOffsetDeg, interval) : null;
 };

@@ -1,6 +1,6 @@
-import type { Catalog, DeepSkyObject, SkyObject } from '@/types/catalog';
+import type { Catalog, SkyObject } from '@/types/catalog';
 
-import { getObjectName } from '../skyObjects';
+import { getObjectName, isMessierObject } from '../skyObjects';
 import { splitIntoSearchWords } from './searchText';
 
 export type CategoryId =
@@ -10,8 +10,6 @@ export interface Category {
   id: CategoryId;
   objects: SkyObject[];
 }
-
-const isMessierObject = ({ id }: DeepSkyObject): boolean => /^M\d/.test(id);
 
 /** Numbers are padded, so that NGC 752 comes before NGC 1788. */
 const getSortKey = (object: SkyObject): string =>

@@ -1,4 +1,4 @@
-import { normalizeSearchText as foldName } from '@/helpers/textNormalization';
+import { normalizeSearchText } from '@/helpers/textNormalization';
 
 // prettier-ignore
 export const GREEK_LETTER_NAMES: Record<string, string> = {
@@ -24,7 +24,7 @@ const FILLER_WORDS = ['the', 'planet', 'constellation', 'asterism'];
  * and numbers stand alone: `α¹Cen` gives `alpha`, `1`, `cen`, and `Messier 031` gives `m`, `31`.
  */
 export const splitIntoSearchWords = (text: string): string[] => {
-  const words = foldName(text)
+  const words = normalizeSearchText(text)
     .replace(/[α-ω]/g, (letter) => ` ${GREEK_LETTER_NAMES[letter] ?? letter} `)
     .replace(/0*(\d+)/g, ' $1 ')
     .split(' ')

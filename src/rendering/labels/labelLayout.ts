@@ -29,7 +29,11 @@ export interface LabelPlacement extends OwnedBox {
 }
 
 /** Returns the placement of `label` in `slot` at its current `screenPosition`. */
-export const placeLabel = (label: Label, slot: LabelSlot, fontScale: number): LabelPlacement => {
+export const computePlacement = (
+  label: Label,
+  slot: LabelSlot,
+  fontScale: number,
+): LabelPlacement => {
   const fontSizePt = label.style.fontSizePt * fontScale;
   const widthPt = getShapedText(label).widthEm * fontSizePt;
   const heightPt = LINE_HEIGHT_EM * fontSizePt;
@@ -100,7 +104,7 @@ export const layOutLabels = (
     marginPt: number,
     mayCrossEdge: boolean,
   ): LabelPlacement | null => {
-    const placement = placeLabel(label, slot, fontScale);
+    const placement = computePlacement(label, slot, fontScale);
     const isFree =
       (mayCrossEdge || isBoxInside(placement, viewport, marginPt)) &&
       !hasCollision(placement, occupiedBoxes, marginPt, label);

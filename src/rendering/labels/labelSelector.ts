@@ -1,6 +1,8 @@
 import { MathUtils, type Vector3 } from 'three';
 
 import { convertHorizontalToVector } from '@/astronomy/frames';
+import { TWILIGHT_LIMITS_DEG } from '@/astronomy/twilight';
+import { countStarsWithin } from '@/catalog/starCount';
 import type { BodyId, Catalog, SkyObject } from '@/types/catalog';
 
 import { computeMaxFovDeg, isDeepSkyVisible } from '../deepSkyAppearance';
@@ -9,15 +11,12 @@ import { hasMarker } from '../objectAppearance';
 import { isInViewport } from '../projection';
 import { createRange } from '../range';
 import { applyInverseRotation, ReferenceFrame, type SkyView } from '../skyView';
-import { countStarsWithin } from '../starAppearance';
 import type { SkyStrings } from '../types';
 import { createEquatorialGridLabelSource, createHorizontalGridLabelSource } from './gridLabels';
 import { createLabel, type Label, locateLabel } from './label';
 import { LABEL_STYLES } from './labelStyles';
 import { createObjectLabels } from './objectLabels';
 
-/** With the atmosphere on, star labels are hidden while the Sun is higher than this. */
-const MAX_SUN_ALTITUDE_DEG = -6;
 const TIER_2_MAX_FOV_DEG = 60;
 const FAINT_BODY_IDS: BodyId[] = ['uranus', 'neptune'];
 /** Covers refraction and proper motion, which the first, coarse visibility test ignores. */
@@ -102,7 +101,7 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
     };
 
     const hasStarLabels =
-      layers.labels && !(layers.atmosphere && sunAltitudeDeg > MAX_SUN_ALTITUDE_DEG);
+      layers.labels && !(layers.atmosphere && sunAltitudeDeg > TWILIGHT_LIMITS_DEG.civil);
     addLabelsAround(centerDirection, compassLabels);
     if (layers.planets) bodyLabels.forEach(addLabel);
     if (hasStarLabels) addLabelsAround(j2000Center, tier1Labels);

@@ -1,7 +1,7 @@
 import type { SkyView } from '../skyView';
 import { advanceFade } from '../timing/layerFades';
 import { type Label, locateLabel } from './label';
-import { hasCollision, type LabelPlacement, layOutLabels, placeLabel } from './labelLayout';
+import { computePlacement, hasCollision, type LabelPlacement, layOutLabels } from './labelLayout';
 import type { LabelSlot } from './labelStyles';
 
 export interface DrawnLabel {
@@ -43,7 +43,7 @@ export const transitionLabels = (
       shownLabel.opacity = opacity;
     } else if (opacity > 0) {
       locateLabel(label, view);
-      const placement = placeLabel(label, slot, fontScale);
+      const placement = computePlacement(label, slot, fontScale);
       if (hasCollision(placement, placements, 0)) continue;
       placements.push(placement);
       drawnLabels.push({ placement, opacity, targetOpacity: 0 });

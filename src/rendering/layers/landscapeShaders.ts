@@ -74,7 +74,8 @@ void main() {
   float ridgeDeg = computeRidgeAltitudeDeg(azimuthRad, ridge);
   float forest = computeForest(azimuthRad, ridge);
 
-  // The crest band holds the trees, and never reaches the ridge behind.
+  // The crest band holds the trees and 0.3 degrees for their antialiased edge. It never reaches
+  // the ridge behind.
   treeCount = floor(360.0 / (0.14 * computeRidgeScaleDeg(ridge) + 0.25));
   float spacingDeg = 360.0 / treeCount;
   float headroomDeg =

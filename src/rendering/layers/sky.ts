@@ -42,6 +42,7 @@ flat out vec3 milkyWayTint;
 out vec3 mapCoordinates;
 flat out float seamDistance;
 
+// J2000 directions. The second lies between the two Clouds.
 const vec3 GALACTIC_POLE = vec3(-0.8677, -0.1981, 0.456);
 const vec3 MAGELLANIC_CLOUDS = vec3(0.17, 0.21, -0.963);
 

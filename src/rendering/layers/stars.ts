@@ -1,8 +1,9 @@
 import { Points } from 'three';
 
 import { J2000_UTC_MS, JULIAN_YEAR_MS } from '@/astronomy/constants';
+import { countStarsWithin } from '@/catalog/starCount';
 
-import { countStarsWithin, STAR_APPEARANCE_CHUNK } from '../starAppearance';
+import { STAR_APPEARANCE_CHUNK } from '../starAppearance';
 import { createLayerMaterial, type Layer, type LayerContext } from './layer';
 import { createStarGeometry } from './starGeometry';
 

@@ -1,10 +1,11 @@
 import { MathUtils, Vector2, Vector3 } from 'three';
 
+import { countStarsWithin } from '@/catalog/starCount';
 import type { Catalog, SkyObject } from '@/types/catalog';
 
 import { computeMaxFovDeg, getDeepSkyMagnitude, isDeepSkyVisible } from '../deepSkyAppearance';
 import { locateLabel } from '../labels/label';
-import { placeLabel } from '../labels/labelLayout';
+import { computePlacement } from '../labels/labelLayout';
 import type { DrawnLabel } from '../labels/labelTransitions';
 import { computeDrawnDirection, computeDrawnRadiusPt, hasMarker } from '../objectAppearance';
 import { unprojectFromScreen } from '../projection';
@@ -15,7 +16,7 @@ import {
   projectHorizontal,
   type SkyView,
 } from '../skyView';
-import { computeExtinctionMag, countStarsWithin } from '../starAppearance';
+import { computeExtinctionMag } from '../starAppearance';
 import type { StarIndex } from './starIndex';
 
 const PICK_RADIUS_PT = 24;
@@ -62,7 +63,7 @@ const listLabelCandidates = (tap: Vector2, { view, drawnLabels }: PickScene): Ca
   drawnLabels.flatMap(({ placement: { label, slot }, targetOpacity }) => {
     if (!label.object || targetOpacity === 0) return [];
     locateLabel(label, view);
-    const { left, top, right, bottom } = placeLabel(label, slot, view.state.fontScale);
+    const { left, top, right, bottom } = computePlacement(label, slot, view.state.fontScale);
     const outsidePt = Math.max(left - tap.x, tap.x - right, top - tap.y, tap.y - bottom);
     const distancePt = Math.max(outsidePt - LABEL_PADDING_PT, 0);
     return { object: label.object, distancePt, magnitude: PROMINENCE_MAG.label };

@@ -11,6 +11,7 @@ export interface StarIndex {
   findStarsNear(direction: Vector3, radiusRad: number, starCount: number): number[];
 }
 
+/** The factor is just under a half, which keeps a `value` of 1 in the last cell. */
 const getCellCoordinate = (value: number): number => Math.floor((value + 1) * 0.4999 * CELL_COUNT);
 
 const getCellIndex = (x: number, y: number, z: number): number =>

@@ -32,6 +32,8 @@ vec3 computeSkyColor(vec3 direction) {
 // ground a dim mirror image.
 float computeSkyWeight(float sinAltitude) {
   float withoutGround = mix(0.35, 1.0, smoothstep(-0.2, 0.0, sinAltitude));
-  return mix(withoutGround, clamp(1.0 + sinAltitude / 0.0348, 0.0, 1.0), groundOpacity);
+  // 0.0348 is just under sin(2 degrees): behind the ground, the dome ends at an altitude of -2.
+  float withGround = clamp(1.0 + sinAltitude / 0.0348, 0.0, 1.0);
+  return mix(withoutGround, withGround, groundOpacity);
 }
 `;
