@@ -116,6 +116,34 @@ test('the unlit Moon hides the Sun during totality', async ({ sky }) => {
   expect(picture.getPeak(picture.center, 5.5)).toBeLessThan(70);
 });
 
+test.describe('the lunar eclipse of 31 December 2028, high over Tokyo', () => {
+  const TOKYO_MOON = { ...MOON, latitudeDeg: 35.7, longitudeDeg: 139.7 };
+
+  test('darkens the eastern limb first', async ({ sky }) => {
+    const scene = { ...TOKYO_MOON, utc: '2028-12-31T15:35Z' };
+    const picture = await sky.render(scene);
+    const eastward = sky
+      .locate({ raHours: 7.5, decDeg: 23 }, scene)
+      .sub(picture.center)
+      .setLength(9);
+    const measureLimb = (sign) => {
+      const pixels = picture.listPixels(
+        eastward.clone().multiplyScalar(sign).add(picture.center),
+        2,
+      );
+      return Math.max(...pixels.map(({ green }) => green));
+    };
+    expect(measureLimb(1)).toBeLessThan(0.4 * measureLimb(-1));
+  });
+
+  test('leaves a dim red Moon during totality', async ({ sky }) => {
+    const picture = await sky.render({ ...TOKYO_MOON, utc: '2028-12-31T16:52Z' });
+    const { red, green } = picture.getPixel();
+    expect(red).toBeGreaterThan(2 * green);
+    expect(picture.getPeak(picture.center, MOON_RADIUS_PT)).toBeLessThan(170);
+  });
+});
+
 test('the Sun darkens toward its limb and has a glare around it', async ({ sky }) => {
   const picture = await sky.render({ ...CLOSE_UP, center: 'body:sun' });
   expect(picture.getPixel({ x: 51.5, y: 40 }).blue).toBeLessThan(picture.getPixel().blue - 15);

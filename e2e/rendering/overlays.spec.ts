@@ -71,6 +71,16 @@ test('a constellation line ignores the magnitude limit and stops short of its st
   expect(picture.getPeak(picture.center, 10)).toBeGreaterThan(50);
 });
 
+test('a constellation line shows against the pale sky before sunset', async ({ sky }) => {
+  // Halfway between Castor and Pollux, 4° above the horizon.
+  const utc = '2027-01-15T16:45Z';
+  const center = sky.getCoordinates({ raHours: 7.666, decDeg: 29.96 }, { utc });
+  const scene = { ...NO_TEXT, utc, center, fovDeg: 20, pixelRatio: 2, layers: ['atmosphere'] };
+  const lines = await sky.renderDifference(scene, { layers: ['atmosphere', 'lines'] });
+  const greens = lines.listPixels(lines.center, 40).map(({ green }) => green);
+  expect(Math.max(...greens)).toBeGreaterThan(30);
+});
+
 test('the asterisms layer joins Betelgeuse and Sirius', async ({ sky }) => {
   const scene = { ...NO_TEXT, center: betelgeuse, layers: ['asterisms'] };
   const picture = await sky.render(scene);

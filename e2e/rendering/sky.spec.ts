@@ -79,9 +79,9 @@ test.describe('atmosphere', () => {
     expect(changeCount).toBeGreaterThan(4 * new Set(column).size);
   });
 
-  test('darkens during a total solar eclipse', async ({ sky }) => {
-    const picture = await sky.render({ ...SCENES.eclipse, ...ATMOSPHERE, ...lookAt(45, 0) });
-    expect(picture.getPixel().brightness).toBeLessThan(90);
+  test('darkens during a total solar eclipse, even around the Sun', async ({ sky }) => {
+    const picture = await sky.render({ ...SCENES.eclipse, ...ATMOSPHERE });
+    expect(picture.getPixel().green).toBeLessThan(45);
   });
 });
 

@@ -4,6 +4,7 @@ import type { BodyState } from '@/astronomy/bodyState';
 import { refractDirection } from '@/astronomy/refraction';
 import type { Body } from '@/types/catalog';
 
+import type { EarthShadow } from './bodies/eclipses';
 import type { Lighting } from './lighting';
 import { MIN_PROJECTION_DIVISOR, projectToScreen } from './projection';
 import type { LayerOpacities } from './timing/layerFades';
@@ -49,6 +50,8 @@ export interface SkyView {
   sunAltitudeDeg: number;
   /** 1, except during the deep phase of a solar eclipse. */
   sunlightRatio: number;
+  /** Null except around a lunar eclipse. */
+  earthShadow: EarthShadow | null;
   lighting: Lighting;
   /** Set by the sky's light, regardless of the user's magnitude limit. */
   limitingMagnitude: number;

@@ -3,7 +3,6 @@ import { MathUtils, Matrix3, Matrix4, Vector3 } from 'three';
 import {
   computeJ2000ToEquatorOfDate,
   computeJ2000ToHorizontal,
-  computeSeparationDeg,
   convertEquatorialToVector,
   convertVectorToHorizontal,
 } from '@/astronomy/frames';
@@ -12,6 +11,7 @@ import type { Catalog } from '@/types/catalog';
 
 import { createBodyEphemeris } from './bodies/bodyEphemeris';
 import { computeDiscRadiusPt } from './bodies/discSize';
+import { computeEarthShadow, computeSunlightRatio } from './bodies/eclipses';
 import { computeLighting, createLighting, DARK_SKY_LIMITING_MAGNITUDE } from './lighting';
 import { computeProjectionScalePt } from './projection';
 import {
@@ -30,8 +30,6 @@ import type { SkyFrame, SkyState, Viewport } from './types';
 const { lerp, smoothstep } = MathUtils;
 
 const ZENITH = new Vector3(0, 0, 1);
-/** The sky darkens once less than this share of the Sun's diameter is uncovered. */
-const DEEP_ECLIPSE_RATIO = 0.12;
 /** During totality the sky looks as it does with the Sun at this altitude. */
 const TOTALITY_SUN_ALTITUDE_DEG = -6;
 /** The Milky Way and deep-sky objects start to show at this limiting magnitude. */
@@ -45,13 +43,6 @@ export type SkyViewBuilder = (
   viewport: Viewport,
   opacities: LayerOpacities,
 ) => SkyView;
-
-const computeSunlightRatio = ({ state: sun }: DrawnBody, { state: moon }: DrawnBody): number => {
-  const uncoveredDeg =
-    computeSeparationDeg(sun.direction, moon.direction) +
-    (sun.angularDiameterDeg - moon.angularDiameterDeg) / 2;
-  return smoothstep(uncoveredDeg / sun.angularDiameterDeg, 0, DEEP_ECLIPSE_RATIO);
-};
 
 export const createSkyViewBuilder = (catalog: Catalog): SkyViewBuilder => {
   const bodyIds = catalog.bodies.map(({ id }) => id);
@@ -85,8 +76,12 @@ export const createSkyViewBuilder = (catalog: Catalog): SkyViewBuilder => {
     };
   };
 
-  const buildBodies = (utcMs: number, state: SkyState, camera: SkyCamera): DrawnBody[] => {
-    const zenith = applyInverseRotation(ZENITH, camera.j2000ToHorizontal);
+  const buildBodies = (
+    utcMs: number,
+    state: SkyState,
+    camera: SkyCamera,
+    zenith: Vector3,
+  ): DrawnBody[] => {
     const bodyStates = ephemeris.getStates(utcMs, state.observer, zenith);
     const discs = bodyStates.map(({ direction, angularDiameterDeg }, index) => ({
       bodyId: bodyIds[index]!,
@@ -111,10 +106,12 @@ export const createSkyViewBuilder = (catalog: Catalog): SkyViewBuilder => {
 
   return (frame, state, viewport, opacities) => {
     const camera = buildCamera(frame, state, viewport);
-    const bodies = buildBodies(frame.utcMs, state, camera);
+    const zenith = applyInverseRotation(ZENITH, camera.j2000ToHorizontal);
+    const bodies = buildBodies(frame.utcMs, state, camera, zenith);
     const sun = bodies[bodyIds.indexOf('sun')]!;
+    const moon = bodies[bodyIds.indexOf('moon')]!;
     const sunAltitudeDeg = convertVectorToHorizontal(sun.direction).altitudeDeg;
-    const sunlightRatio = computeSunlightRatio(sun, bodies[bodyIds.indexOf('moon')]!);
+    const sunlightRatio = computeSunlightRatio(sun.state, moon.state);
     const totalityAltitudeDeg = Math.min(sunAltitudeDeg, TOTALITY_SUN_ALTITUDE_DEG);
     computeLighting(lerp(totalityAltitudeDeg, sunAltitudeDeg, sunlightRatio), lighting);
     const limitingMagnitude = lerp(
@@ -131,6 +128,7 @@ export const createSkyViewBuilder = (catalog: Catalog): SkyViewBuilder => {
       sun,
       sunAltitudeDeg,
       sunlightRatio,
+      earthShadow: computeEarthShadow(sun.state, moon.state, zenith),
       lighting,
       limitingMagnitude,
       darkness: smoothstep(

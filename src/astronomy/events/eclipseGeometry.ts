@@ -1,11 +1,10 @@
-import { MathUtils } from 'three';
+import { MathUtils, type Vector3 } from 'three';
 
 import type { GeoPosition } from '@/types/place';
 
 import { computeAngularRadiusDeg, computeBodyVector } from '../bodyState';
 import { KM_PER_AU } from '../constants';
 import { computeSeparationDeg } from '../frames';
-import type { GeocentricEphemeris } from './geocentricEphemeris';
 
 /** An eclipsed disc, and the disc that covers it: the Moon, or the Earth's umbra. */
 export interface EclipseGeometry {
@@ -23,12 +22,8 @@ const SHADOW_ENLARGEMENT = 1.01;
 const computeParallaxDeg = (distanceAu: number): number =>
   Math.asin(EARTH_RADIUS_KM / (distanceAu * KM_PER_AU)) * MathUtils.RAD2DEG;
 
-export const computeLunarGeometry = (
-  ephemeris: GeocentricEphemeris,
-  utcMs: number,
-): EclipseGeometry => {
-  const sun = ephemeris.getPosition('sun', utcMs).vector;
-  const moon = ephemeris.getPosition('moon', utcMs).vector;
+/** `sun` and `moon` are apparent geocentric positions, in astronomical units. */
+export const computeLunarGeometry = (sun: Vector3, moon: Vector3): EclipseGeometry => {
   const sunRadiusDeg = computeAngularRadiusDeg('sun', sun.length());
   const meanShadowRadiusDeg =
     SHADOW_ENLARGEMENT * computeParallaxDeg(moon.length()) + computeParallaxDeg(sun.length());

@@ -88,7 +88,12 @@ export function* searchEclipse(
 
   const isSolar = moonQuarter.quarter === 'new';
   const getGeometry = (utcMs: number): EclipseGeometry =>
-    isSolar ? computeSolarGeometry(position, utcMs) : computeLunarGeometry(ephemeris, utcMs);
+    isSolar
+      ? computeSolarGeometry(position, utcMs)
+      : computeLunarGeometry(
+          ephemeris.getPosition('sun', utcMs).vector,
+          ephemeris.getPosition('moon', utcMs).vector,
+        );
   const peakUtcMs = findMinimum(
     (utcMs) => getGeometry(utcMs).separationDeg ** 2,
     createIntervalAround(moonQuarter.utcMs, SEARCH_RADIUS_MS),

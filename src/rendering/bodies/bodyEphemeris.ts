@@ -6,7 +6,7 @@ import { HOUR_MS } from '@/helpers/timeUnits';
 import type { BodyId } from '@/types/catalog';
 import type { GeoPosition } from '@/types/place';
 
-const EARTH_RADIUS_AU = 6371 / KM_PER_AU;
+const MEAN_EARTH_RADIUS_AU = 6371 / KM_PER_AU;
 /** Younger samples are not refreshed. The Moon moves 6″ in this time. */
 const FRESH_AGE_MS = 10_000;
 /** A sample with no velocity is valid for this long. */
@@ -33,6 +33,13 @@ export interface BodyEphemeris {
   getStates(utcMs: number, observer: GeoPosition, zenith: Vector3): BodyState[];
 }
 
+/** Removes the parallax of an observer whose J2000 zenith is `zenith`. */
+export const computeGeocentricPositionAu = (state: BodyState, zenith: Vector3): Vector3 =>
+  state.direction
+    .clone()
+    .multiplyScalar(state.distanceAu)
+    .addScaledVector(zenith, MEAN_EARTH_RADIUS_AU);
+
 const takeSample = (
   bodyId: BodyId,
   utcMs: number,
@@ -41,10 +48,7 @@ const takeSample = (
   previous?: BodySample,
 ): BodySample => {
   const state = computeBodyState(bodyId, utcMs, observer);
-  const positionAu = state.direction
-    .clone()
-    .multiplyScalar(state.distanceAu)
-    .addScaledVector(zenith, EARTH_RADIUS_AU);
+  const positionAu = computeGeocentricPositionAu(state, zenith);
   const velocityAuPerMs = new Vector3();
   const sample = { bodyId, utcMs, state, positionAu, velocityAuPerMs, maxAgeMs: STATIC_MAX_AGE_MS };
 
@@ -103,7 +107,7 @@ export const createBodyEphemeris = (bodyIds: BodyId[]): BodyEphemeris => {
         sample.state.direction
           .copy(sample.positionAu)
           .addScaledVector(sample.velocityAuPerMs, utcMs - sample.utcMs)
-          .addScaledVector(zenith, -EARTH_RADIUS_AU)
+          .addScaledVector(zenith, -MEAN_EARTH_RADIUS_AU)
           .normalize();
         return sample.state;
       });

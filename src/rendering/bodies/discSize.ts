@@ -1,5 +1,6 @@
 import { MathUtils, type Vector3 } from 'three';
 
+import { computeSeparationDeg } from '@/astronomy/frames';
 import type { BodyId } from '@/types/catalog';
 
 import { RING_RADII } from './bodyAtlas';
@@ -21,6 +22,7 @@ const SCREEN_MIN_RADII_PT: Record<BodyId, number> = {
 
 /** Two enlarged discs together span at most this share of their separation. */
 const MAX_SEPARATION_SHARE = 0.8;
+const ECLIPSE_COUNTERPART_IDS: Partial<Record<BodyId, BodyId>> = { sun: 'moon', moon: 'sun' };
 
 export interface Disc {
   bodyId: BodyId;
@@ -37,6 +39,19 @@ const computeAngularExtentRad = ({ bodyId, angularDiameterDeg }: Disc): number =
 
 const getScreenMinExtentPt = ({ bodyId }: Disc): number =>
   SCREEN_MIN_RADII_PT[bodyId] * getExtentRatio(bodyId);
+
+/**
+ * The minimum diameter makes the Sun and the Moon equal, so every central eclipse would look total.
+ * Once they overlap, this factor enlarges the larger one until they have their true proportion.
+ */
+const computeEclipseScale = (disc: Disc, discs: Disc[]): number => {
+  const otherId = ECLIPSE_COUNTERPART_IDS[disc.bodyId];
+  const other = otherId && discs.find(({ bodyId }) => bodyId === otherId);
+  if (!other || other.angularDiameterDeg > disc.angularDiameterDeg) return 1;
+  const separationDeg = computeSeparationDeg(disc.direction, other.direction);
+  const overlap = 1 - MathUtils.smoothstep(separationDeg, MIN_DIAMETER_DEG / 2, MIN_DIAMETER_DEG);
+  return MathUtils.lerp(1, disc.angularDiameterDeg / other.angularDiameterDeg, overlap);
+};
 
 /**
  * Returns the radius of `disc`: the largest of its true size, 0.6° across, and a screen minimum
@@ -66,6 +81,7 @@ export const computeDiscRadiusPt = (
   for (const direction of starDirections)
     extentPt = Math.min(extentPt, computeAvailablePt(direction));
 
-  const angularExtentPt = computeAngularExtentRad(disc) * pointsPerRadian;
+  const angularExtentPt =
+    computeAngularExtentRad(disc) * computeEclipseScale(disc, discs) * pointsPerRadian;
   return Math.max(extentPt, angularExtentPt) / getExtentRatio(disc.bodyId);
 };

@@ -8,7 +8,7 @@ import { createLabel, type Label } from './label';
 import { LABEL_STYLES, type LabelStyle } from './labelStyles';
 
 /** Nearer to a pole, the meridians are too close together for their values. */
-const MAX_ROW_LATITUDE_DEG = 70;
+const MAX_ROW_LATITUDE_DEG = 75;
 /** The labelled row or column changes once the view's center is this many grid steps from it. */
 const SWITCH_DISTANCE_STEPS = 0.6;
 
@@ -50,9 +50,11 @@ const createGridLabelSource = (
     if (latitudeDeg !== rowLatitudeDeg) {
       rowLatitudeDeg = latitudeDeg;
       // Between two parallels, a meridian's value cannot be mistaken for theirs.
-      const anchorLatitudeDeg =
-        MathUtils.clamp(latitudeDeg, -MAX_ROW_LATITUDE_DEG, MAX_ROW_LATITUDE_DEG) +
-        GRID.parallelStepDeg / 2;
+      const anchorLatitudeDeg = MathUtils.clamp(
+        latitudeDeg + GRID.parallelStepDeg / 2,
+        -MAX_ROW_LATITUDE_DEG,
+        MAX_ROW_LATITUDE_DEG,
+      );
       rowLabels = GRID.longitudesDeg.map((valueDeg) =>
         createValueLabel(formatLongitude(valueDeg), valueDeg, anchorLatitudeDeg),
       );

@@ -78,3 +78,13 @@ it('labels the selected object once, ahead of all others', () => {
   const texts = listTexts({ layers: ALL_LAYERS, selectedKey: STAR_KEYS.rigel });
   expect(texts.lastIndexOf('Rigel')).toBe(0);
 });
+
+it.each([90, -90])(
+  'labels the hours in a 20° view of the pole at declination %d°',
+  (latitudeDeg) => {
+    const center = { altitudeDeg: 90, azimuthDeg: 0 };
+    expect(listTexts({ latitudeDeg, center, fovDeg: 20, layers: ['grid'] })).toContainEqual(
+      expect.stringMatching(/^\d+h$/),
+    );
+  },
+);

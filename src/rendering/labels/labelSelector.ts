@@ -35,8 +35,9 @@ const createCompassLabels = ({ compassPoints }: SkyStrings): Label[] =>
     ),
   );
 
-const createSelectionLabels = (object: SkyObject): Label[] =>
+const createSelectionLabels = (catalog: Catalog, object: SkyObject): Label[] =>
   createObjectLabels(
+    catalog,
     [object],
     hasMarker(object) ? LABEL_STYLES.selection : LABEL_STYLES.regionSelection,
   );
@@ -52,18 +53,21 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
   const compassLabels = createCompassLabels(strings);
   const bodyLabels = catalog.bodies.flatMap((body) =>
     createObjectLabels(
+      catalog,
       [body],
       FAINT_BODY_IDS.includes(body.id) ? LABEL_STYLES.faintBody : LABEL_STYLES.body,
     ),
   );
-  const tier1Labels = createObjectLabels(tier1Stars, LABEL_STYLES.brightStar);
-  const tier2Labels = createObjectLabels(tier2Stars, LABEL_STYLES.star);
+  const tier1Labels = createObjectLabels(catalog, tier1Stars, LABEL_STYLES.brightStar);
+  const tier2Labels = createObjectLabels(catalog, tier2Stars, LABEL_STYLES.star);
   const constellationLabels = createObjectLabels(
+    catalog,
     catalog.constellations,
     LABEL_STYLES.constellation,
   );
-  const asterismLabels = createObjectLabels(catalog.asterisms, LABEL_STYLES.asterism);
+  const asterismLabels = createObjectLabels(catalog, catalog.asterisms, LABEL_STYLES.asterism);
   const deepSkyLabels = createObjectLabels(
+    catalog,
     deepSkyEntries.map(({ object }) => object),
     LABEL_STYLES.deepSky,
   );
@@ -83,7 +87,7 @@ export const createLabelSelector = (catalog: Catalog, strings: SkyStrings): Labe
     const minCosine = Math.cos(camera.viewRadiusRad + CULLING_MARGIN_RAD);
 
     if (selectedObject !== selectionLabels[0]?.object) {
-      selectionLabels = selectedObject ? createSelectionLabels(selectedObject) : [];
+      selectionLabels = selectedObject ? createSelectionLabels(catalog, selectedObject) : [];
     }
     for (const label of selectionLabels) locateLabel(label, view);
     const labels = selectionLabels.filter(({ screenPosition }) =>

@@ -8,6 +8,7 @@ import {
   Mesh,
   RepeatWrapping,
   Vector2,
+  Vector3,
 } from 'three';
 
 import type { BodyId } from '@/types/catalog';
@@ -44,7 +45,8 @@ const computeHalo = ({ body, state, direction }: DrawnBody, view: SkyView): Halo
     return { brightness: lerp(0.7, 1, glare), widthPt: lerp(16, 110, glare) };
   }
   if (body.id === 'moon') {
-    return { brightness: 0.3 * state.illuminatedFraction ** 0.7, widthPt: 44 };
+    const moonlightRatio = view.earthShadow?.moonlightRatio ?? 1;
+    return { brightness: 0.3 * moonlightRatio * state.illuminatedFraction ** 0.7, widthPt: 44 };
   }
   const weight = 1 - smoothstep(state.magnitude, -6, 4);
   return { brightness: 0.85 * weight ** 1.5, widthPt: lerp(8, 32, weight) };
@@ -55,9 +57,12 @@ export const createBodyLayer = ({ catalog, textures, sharedUniforms }: LayerCont
   textures.bodies.generateMipmaps = true;
   textures.bodies.minFilter = LinearMipmapLinearFilter;
   textures.bodies.wrapS = RepeatWrapping;
-  const material = createLayerMaterial(BODY_SHADERS, sharedUniforms, {
+  const uniforms = {
     atlas: { value: textures.bodies },
-  });
+    shadowOffset: { value: new Vector3() },
+    shadowRadii: { value: new Vector2() },
+  };
+  const material = createLayerMaterial(BODY_SHADERS, sharedUniforms, uniforms);
 
   const values = new Float32Array(catalog.bodies.length * INSTANCE_STRIDE);
   const buffer = new InstancedInterleavedBuffer(values, INSTANCE_STRIDE).setUsage(DynamicDrawUsage);
@@ -94,6 +99,13 @@ export const createBodyLayer = ({ catalog, textures, sharedUniforms }: LayerCont
   return {
     object: new Mesh(geometry, material),
     update(view) {
+      const { earthShadow } = view;
+      if (earthShadow) uniforms.shadowOffset.value = earthShadow.offset;
+      uniforms.shadowRadii.value.set(
+        earthShadow?.umbraRadius ?? 0,
+        earthShadow?.penumbraRadius ?? 0,
+      );
+
       geometry.instanceCount = 0;
       const farToNear = [...view.bodies].sort(
         (first, second) => second.state.distanceAu - first.state.distanceAu,

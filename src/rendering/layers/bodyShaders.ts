@@ -9,6 +9,7 @@ const SUN_ROW = -1;
 const vertexShader = /* glsl */ `
 ${SKY_COLOR_CHUNK}
 uniform float atmosphereOpacity;
+uniform vec3 shadowOffset; // From the Moon to the Earth's shadow: J2000, in disc radii.
 in vec3 position;
 in vec4 placement; // Horizontal direction, and the disc's radius in points.
 in vec4 illumination; // J2000 direction to the Sun, and the opacity.
@@ -22,6 +23,7 @@ flat out vec4 primeMeridian;
 flat out vec4 haloShape; // Color, and the radius in disc radii.
 flat out vec4 skyColorAndRadiusPx;
 flat out vec4 tintAndOpacity;
+flat out vec2 shadowCenter;
 
 void main() {
   vec3 viewDirection = horizontalToView * placement.xyz;
@@ -29,6 +31,7 @@ void main() {
   lightDirection = j2000ToScreen * illumination.xyz;
   northPole = vec4(j2000ToScreen * pole.xyz, pole.w);
   primeMeridian = vec4(j2000ToScreen * meridian.xyz, meridian.w);
+  shadowCenter = (j2000ToScreen * shadowOffset).xy;
   haloShape = vec4(halo.rgb, halo.w / placement.w);
   offset = position.xy * haloShape.w;
 
@@ -42,6 +45,7 @@ void main() {
 
 const fragmentShader = /* glsl */ `
 uniform sampler2D atlas;
+uniform vec2 shadowRadii; // Umbra and penumbra, in disc radii. 0 far from a lunar eclipse.
 in vec2 offset;
 flat in vec3 lightDirection;
 flat in vec4 northPole;
@@ -49,6 +53,7 @@ flat in vec4 primeMeridian;
 flat in vec4 haloShape;
 flat in vec4 skyColorAndRadiusPx;
 flat in vec4 tintAndOpacity;
+flat in vec2 shadowCenter;
 
 const float PI = radians(180.0);
 const float ROW_COUNT = ${formatFloat(BODY_ATLAS_ROWS.length)};
@@ -58,6 +63,8 @@ const float SATURN_ROW = ${formatFloat(BODY_ATLAS_ROWS.indexOf('saturn'))};
 const float RING_ROW = ${formatFloat(BODY_ATLAS_ROWS.indexOf('saturnRing'))};
 const float RING_INNER = ${formatFloat(RING_RADII.inner)};
 const float RING_OUTER = ${formatFloat(RING_RADII.outer)};
+const vec3 UMBRA_CENTER_TINT = vec3(0.22, 0.06, 0.03);
+const vec3 UMBRA_EDGE_TINT = vec3(0.42, 0.18, 0.1);
 
 // spanPx is the length on the screen of the row's whole width.
 vec3 sampleAtlas(vec2 uv, float row, float spanPx) {
@@ -83,6 +90,16 @@ vec3 shadeSun(vec3 normal) {
   return mix(vec3(1.0, 0.86, 0.58), vec3(1.05, 1.04, 1.02), normal.z);
 }
 
+// Returns the share of sunlight that passes the Earth. Its atmosphere bends red into the umbra.
+vec3 computeEclipseTint() {
+  float radius = distance(offset, shadowCenter);
+  if (radius >= shadowRadii.y) return vec3(1.0);
+  vec3 umbra = mix(UMBRA_CENTER_TINT, UMBRA_EDGE_TINT, smoothstep(0.0, shadowRadii.x, radius));
+  float penumbraShare = (radius - shadowRadii.x) / (shadowRadii.y - shadowRadii.x);
+  vec3 penumbra = vec3(mix(0.45, 1.0, penumbraShare));
+  return mix(umbra, penumbra, smoothstep(-0.1, 0.1, penumbraShare));
+}
+
 // Returns the reflected light, and in alpha the share of the pixel that is lit.
 vec4 shadeSphere(vec3 normal, float row, float radiusPx) {
   vec3 east = cross(northPole.xyz, primeMeridian.xyz);
@@ -102,10 +119,11 @@ vec4 shadeSphere(vec3 normal, float row, float radiusPx) {
 
   // Lommel-Seeliger law: the full Moon is as bright at its limb as at its center.
   float reflectance = 0.75 + 0.75 * sqrt(min(2.0 * light / (light + normal.z + 1e-3), 1.2));
+  vec3 sunlightColor = reflectance * computeEclipseTint();
   // Earthshine is strongest at new Moon, and lost in a bright sky.
   float earthshine = (0.12 - 0.1 * lightDirection.z) * max(1.0 - 2.0 * skyColorAndRadiusPx.g, 0.0);
   vec3 earthshineColor = earthshine * vec3(0.8, 0.9, 1.1);
-  return vec4(albedo * mix(earthshineColor, vec3(reflectance), litShare), litShare);
+  return vec4(albedo * mix(earthshineColor, sunlightColor, litShare), litShare);
 }
 
 float computeEllipseCoverage(vec2 point, vec2 semiAxes, float radiusPx) {

@@ -65,15 +65,17 @@ void main() {
 
   bool isSelected = lineData.y == selectedIndex;
   float widthPx = (isSelected ? 1.5 : widthPt) * pixelRatio;
+  // A line adds its light. Blended over the sky, it would vanish where the two are equally pale.
+  color = isSelected ? 0.8 * vec4(selectionColor, 1.0) : vec4(lineOpacity * lineColor, 0.0);
   // A line thinner than a pixel is drawn one pixel wide and fainter.
-  color = min(widthPx, 1.0)
-    * (isSelected ? 0.8 * vec4(selectionColor, 1.0) : lineOpacity * vec4(lineColor, 1.0));
+  color *= min(widthPx, 1.0);
   color.rgb = applyNightMode(color.rgb);
   extentPx = 0.5 * max(widthPx, 1.0) + 0.5;
   offsetPx = lineData.x * extentPx;
 
   vec2 offsetPt = tangent * min(gapPt, 0.5 * lengthPt) + normal * offsetPx / pixelRatio;
-  gl_Position = color.a > 0.0 ? computeClipPosition(viewDirection, offsetPt) : CULLED_POSITION;
+  bool isVisible = isSelected || lineOpacity > 0.0;
+  gl_Position = isVisible ? computeClipPosition(viewDirection, offsetPt) : CULLED_POSITION;
 }
 `;
 

@@ -22,6 +22,7 @@ const UNIFORM_NAMES = [
   'groundOpacity',
   'atmosphereOpacity',
   'sunDirection',
+  'sunlightRatio',
   'zoomGainMag',
 ] as const;
 
@@ -52,5 +53,6 @@ export const updateSharedUniforms = (uniforms: SharedUniforms, view: SkyView): v
   uniforms.groundOpacity.value = opacities.horizon;
   uniforms.atmosphereOpacity.value = opacities.atmosphere;
   uniforms.sunDirection.value = view.sun.direction;
+  uniforms.sunlightRatio.value = view.sunlightRatio;
   uniforms.zoomGainMag.value = view.zoomGainMag;
 };

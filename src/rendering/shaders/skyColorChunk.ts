@@ -8,6 +8,7 @@ uniform float glowStrength;
 uniform float skyBrightness;
 uniform float groundOpacity;
 uniform vec3 sunDirection;
+uniform float sunlightRatio;
 
 vec3 computeSkyColor(vec3 direction) {
   float height = abs(direction.z);
@@ -24,7 +25,8 @@ vec3 computeSkyColor(vec3 direction) {
 
   float sunDistance = 1.0 - dot(direction, sunDirection);
   float aureole = 0.2 * exp(-9.0 * sunDistance) + 0.16 * exp(-45.0 * sunDistance);
-  color = mix(color, upperGlowColor, aureole * smoothstep(-0.05, 0.05, sunDirection.z));
+  float sunlight = sunlightRatio * smoothstep(-0.05, 0.05, sunDirection.z);
+  color = mix(color, upperGlowColor, aureole * sunlight);
   return color * skyBrightness;
 }
 
