@@ -82,3 +82,12 @@ test('finds deep-sky objects, outer planets, asterisms and misspelled stars', as
     await expect(page.getByRole('group', { name: 'Marked object' })).toContainText(name);
   }
 });
+
+test('keeps the query and the close button on the screen after a rotation', async ({ page }) => {
+  await openApp(page);
+  await tapButton(page, 'Search');
+  await page.getByRole('textbox').fill('ursa');
+  await page.setViewportSize({ width: 844, height: 390 });
+  await expect(page.getByRole('button', { name: /^Ursa Major/ })).toBeInViewport();
+  await expect(page.getByRole('button', { name: 'Close' })).toBeInViewport({ ratio: 1 });
+});

@@ -2,12 +2,12 @@ import { Asset } from 'expo-asset';
 import { LinearFilter, TextureLoader } from 'three';
 
 import { DATA_MODULES, TEXTURE_MODULES } from '@/services/adapters/assetModules';
-import type { Services } from '@/services/services';
 
+import type { HostServices } from '../createFakeServices';
 import { BrowserGlView } from './BrowserGlView';
 
 /** Replacements for the adapters that work only on a phone. */
-export const browserServices: Pick<Services, 'assets' | 'GlView' | 'screenReader' | 'wakeLock'> = {
+export const browserServices: Omit<HostServices, 'storage'> = {
   assets: {
     readText: async (name) => (await fetch(Asset.fromModule(DATA_MODULES[name]).uri)).text(),
     loadTexture: async (name) => {
@@ -19,6 +19,14 @@ export const browserServices: Pick<Services, 'assets' | 'GlView' | 'screenReader
         generateMipmaps: false,
         minFilter: LinearFilter,
       });
+    },
+  },
+  clock: {
+    getPreferences: () => {
+      const { locale, hour12 } = new Intl.DateTimeFormat(navigator.language, {
+        hour: 'numeric',
+      }).resolvedOptions();
+      return { locale, uses24HourClock: !hour12 };
     },
   },
   GlView: BrowserGlView,

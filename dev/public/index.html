@@ -16,6 +16,10 @@
       #root {
         display: flex;
       }
+      /* In a browser, Modalize's overlay keeps the first window height, and would scroll the page. */
+      [role='dialog'] {
+        overflow: clip;
+      }
       /* Colors that the browser adds, and a phone takes from the app's props. */
       ::selection {
         color: rgb(var(--color-foreground));

@@ -17,7 +17,7 @@ import { FONT_ASSETS } from '@/theme/fonts';
 
 import { createMemoryStorage } from '../createMemoryStorage';
 import { readDataAsset } from '../nodeAssets';
-import { DEFAULT_SCENE } from './defaultScene';
+import { BRITISH_CLOCK_PREFERENCES, DEFAULT_SCENE } from './defaultScene';
 
 const WINDOW_METRICS = {
   frame: { x: 0, y: 0, width: 400, height: 800 },
@@ -45,7 +45,7 @@ export const createComponentHost = async (startUtc = DEFAULT_SCENE.startUtc) => 
     clock: {
       getNowMs: () => Date.now(),
       getTimeZone: () => 'Europe/Madrid',
-      getPreferences: () => ({ locale: 'en-GB', uses24HourClock: true }),
+      getPreferences: () => BRITISH_CLOCK_PREFERENCES,
     },
     screenReader: { moveFocus: jest.fn() },
     storage: createMemoryStorage(),

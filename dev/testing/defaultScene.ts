@@ -4,3 +4,9 @@ export const DEFAULT_SCENE = {
   latitudeDeg: 40.42,
   longitudeDeg: -3.7,
 };
+
+export const BRITISH_CLOCK_PREFERENCES = {
+  locale: 'en-GB',
+  uses24HourClock: true,
+  firstWeekdayIndex: 1,
+};

@@ -13,7 +13,7 @@ import { createFileTextures } from '../gl/createFileTextures';
 import { createNativeGlContext } from '../gl/createNativeGlContext';
 import { readDataAsset } from '../nodeAssets';
 import { parseScenario, type ScenarioQuery } from '../scenario';
-import { DEFAULT_SCENE } from './defaultScene';
+import { BRITISH_CLOCK_PREFERENCES, DEFAULT_SCENE } from './defaultScene';
 
 export interface AppOptions extends ScenarioQuery {
   /** Pass the storage of an earlier launch to restart the app. */
@@ -70,7 +70,7 @@ export const createTestServices = async ({
       readText: jest.fn(readDataAsset),
       loadTexture: jest.fn(async (name) => textures[name]),
     },
-    clock: { getPreferences: () => ({ locale: 'en-GB', uses24HourClock: true }) },
+    clock: { getPreferences: () => BRITISH_CLOCK_PREFERENCES },
     GlView: 'GLView',
     screenReader: { moveFocus: jest.fn() },
     storage,

@@ -9,7 +9,7 @@ import { createRangeSchema } from './rangeSchema';
 export type PlaceInput = Omit<Place, 'id' | 'isActive' | 'createdAt' | 'updatedAt'>;
 
 export const MAX_PLACE_COUNT = 1000;
-export const MAX_NAME_LENGTH = 40;
+const MAX_NAME_LENGTH = 40;
 
 // The form and the storage share these rules. Each message is a key of `places:errors`.
 export const LatitudeSchema = createRangeSchema({ min: -90, max: 90 }, 'latitudeRange');

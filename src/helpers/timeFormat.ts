@@ -13,8 +13,6 @@ export interface TimeFormat {
   formatDate: UtcFormatter;
   /** `15 Jan` */
   formatMonthDay: UtcFormatter;
-  /** `Fri 15 Jan` */
-  formatWeekdayDate: UtcFormatter;
   /** `Fri` */
   formatWeekday: UtcFormatter;
   /** `Jan` */
@@ -85,7 +83,6 @@ export const createTimeFormat = (
       : createFormatter({ hour: 'numeric', hourCycle: 'h12' }),
     formatDate: createFormatter({ day: 'numeric', month: 'short', year: 'numeric' }),
     formatMonthDay,
-    formatWeekdayDate: createFormatter({ weekday: 'short', day: 'numeric', month: 'short' }),
     formatWeekday: createFormatter({ weekday: 'short' }),
     formatMonth: createFormatter({ month: 'short' }),
     formatMonthYear: createFormatter({ month: 'long', year: 'numeric' }),

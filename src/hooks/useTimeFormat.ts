@@ -1,24 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
-import { AppState } from 'react-native';
+import { useMemo } from 'react';
 
 import { createTimeFormat, type TimeFormat } from '@/helpers/timeFormat';
-import type { ClockPreferences } from '@/services/clock';
 
+import { useClockPreferences } from './useClockPreferences';
 import { useObserver } from './useObserver';
-import { useServices } from './useServices';
-
-/** Reading them is a blocking native call, and they change only while the app is not in front. */
-const useClockPreferences = (): ClockPreferences => {
-  const { clock } = useServices();
-  const [preferences, setPreferences] = useState(() => clock.getPreferences());
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') setPreferences(clock.getPreferences());
-    });
-    return () => subscription.remove();
-  }, [clock]);
-  return preferences;
-};
 
 /** Returns formatters for `timeZone`, in the device's locale and 12 or 24-hour clock. */
 export const useZoneFormat = (timeZone: string): TimeFormat => {

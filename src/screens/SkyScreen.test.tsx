@@ -1,7 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { NavigationBar } from 'expo-navigation-bar';
 import { StatusBar } from 'expo-status-bar';
-import { BackHandler, FlatList } from 'react-native';
+import { BackHandler } from 'react-native';
 
 import { createMemoryStorage } from '../../dev/createMemoryStorage';
 import { pressControl } from '../../dev/testing/formActions';
@@ -22,21 +22,14 @@ import {
 
 const SIRIUS_DIRECTION = { altitudeDeg: 29.9, azimuthDeg: 157.6 };
 
+const UNDER_CAPELLA = { latitudeDeg: 46.02, longitudeDeg: -5.45 };
+
 const getReadout = () => screen.getByLabelText('View direction');
 
 const dragSkyRight = async (distancePt) => {
   dragSky({ x: 200, y: 400 }, { x: 200 + distancePt, y: 400 });
   await advanceTime(800);
 };
-
-const pickSearchResult = async (name) => {
-  await pressControl('Search');
-  fireEvent.changeText(screen.getByLabelText('Name or designation'), name);
-  fireEvent.press(screen.getByText(name));
-  await advanceTime(1400);
-};
-
-const createNightStorage = () => createMemoryStorage({ settings: '{"nightMode":true}' });
 
 describe('loading', () => {
   it.each([
@@ -89,6 +82,17 @@ describe('gestures', () => {
     tapSky({ x: 205, y: 404 });
     await advanceTime(50);
     expect(screen.getByRole('heading', { name: 'Sirius' })).toBeOnTheScreen();
+  });
+
+  it('keep the overhead chart when an object on it is tapped', async () => {
+    await renderApp({ altitudeDeg: -90, ...UNDER_CAPELLA });
+    await advanceTime(2500);
+    tapSky({ x: 200, y: 400 });
+    await advanceTime(0);
+    await pressControl('Close');
+    await advanceTime(1000);
+    expect(screen.getByLabelText('Marked object')).toHaveTextContent(/Capella/);
+    expect(getReadout()).toHaveTextContent(/Az90\.0°/);
   });
 
   it('pan by half the field of view for a drag from the center to the edge', async () => {
@@ -158,41 +162,36 @@ describe('toggle bar', () => {
   });
 });
 
-describe('search', () => {
-  it('lists 88 constellations', async () => {
-    await renderApp();
-    await pressControl('Search');
-    await pressControl(/Constellations/);
-    expect(screen.UNSAFE_getByType(FlatList).props.data).toHaveLength(88);
+describe('star labels', () => {
+  const VEGA_AT_NOON = { startUtc: '2027-01-15T12:24Z', altitudeDeg: 76.39, azimuthDeg: 268.88 };
+
+  const renderBrightStars = (scenario) =>
+    renderApp({
+      ...scenario,
+      storage: createMemoryStorage({ settings: '{"magLimit":3,"fovDeg":20}' }),
+    });
+
+  /** Taps beyond the 24 pt picking radius of the centered star, where only its label selects it. */
+  const tapCenteredLabel = async () => {
+    await advanceTime(800);
+    tapSky({ x: 235, y: 400 });
+    await advanceTime(0);
+  };
+
+  it('include Sirius at night', async () => {
+    await renderBrightStars(SIRIUS_DIRECTION);
+    await tapCenteredLabel();
+    expect(screen.getByRole('heading', { name: 'Sirius' })).toBeOnTheScreen();
   });
 
-  it('slews to the picked object', async () => {
-    await renderApp();
-    await pickSearchResult('Jupiter');
-    expect(getReadout()).toHaveTextContent(/27\.0°\s+94\.3°/);
-  });
+  it('are hidden at noon until the atmosphere is off', async () => {
+    await renderBrightStars(VEGA_AT_NOON);
+    await tapCenteredLabel();
+    expect(screen.queryByRole('heading', { name: 'Vega' })).toBeNull();
 
-  it('says when an object below the horizon rises', async () => {
-    await renderApp();
-    await pickSearchResult('Vega');
-    expect(screen.getByText(/^Below horizon · Rises 03:1\d \(16 Jan\)/)).toBeOnTheScreen();
-  });
-
-  it('works without the system keyboard in night mode', async () => {
-    await renderApp({ storage: createNightStorage() });
-    await pressControl('Search');
-    const keyGrid = within(screen.getByLabelText('Keyboard'));
-    for (const key of ['v', 'e', 'x', 'Delete', 'g', 'a'])
-      fireEvent.press(keyGrid.getByLabelText(key));
-    expect(screen.getByDisplayValue('vega')).toHaveProp('showSoftInputOnFocus', false);
-    expect(screen.getByText('Vega')).toBeOnTheScreen();
-  });
-
-  it('refuses a megabyte of text', async () => {
-    await renderApp();
-    await pressControl('Search');
-    fireEvent.changeText(screen.getByLabelText('Name or designation'), 'a'.repeat(1e6));
-    expect(screen.getByText(/A search can have at most \d+ characters/)).toBeOnTheScreen();
+    await pressControl('Atmosphere', 'switch');
+    await tapCenteredLabel();
+    expect(screen.getByRole('heading', { name: 'Vega' })).toBeOnTheScreen();
   });
 });
 

@@ -10,6 +10,7 @@ import { Screen } from '@/components/Screen';
 import { previewTimeZone } from '@/helpers/placeForm';
 import { formatTimeZone, isKnownTimeZone } from '@/helpers/placeTimeZone';
 import { createTimeFormat } from '@/helpers/timeFormat';
+import { useClockPreferences } from '@/hooks/useClockPreferences';
 import { useCloseScreen } from '@/hooks/useCloseScreen';
 import { usePlaceForm } from '@/hooks/usePlaceForm';
 import { useServices } from '@/hooks/useServices';
@@ -19,6 +20,7 @@ import { useTownCatalog } from '@/hooks/useTownCatalog';
 export const TimeZoneScreen = (): ReactElement => {
   const { t } = useTranslation('places');
   const { clock } = useServices();
+  const clockPreferences = useClockPreferences();
   const form = usePlaceForm();
   const { closeScreen } = useCloseScreen();
   const { catalog } = useTownCatalog();
@@ -41,7 +43,7 @@ export const TimeZoneScreen = (): ReactElement => {
 
   const formatOffset = (timeZone: string): string =>
     isKnownTimeZone(timeZone)
-      ? createTimeFormat(timeZone, clock.getPreferences()).formatUtcOffset(clock.getNowMs())
+      ? createTimeFormat(timeZone, clockPreferences).formatUtcOffset(clock.getNowMs())
       : t('timeZones.unknown');
 
   const automaticRow = (

@@ -2,6 +2,8 @@ export interface ClockPreferences {
   /** BCP 47 language tag. */
   locale: string;
   uses24HourClock: boolean;
+  /** 0 is Sunday, as in `Date`. Absent if the device reports none. */
+  firstWeekdayIndex?: number;
 }
 
 export interface Clock {

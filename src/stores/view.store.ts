@@ -5,7 +5,7 @@ import type { SkyObject } from '@/types/catalog';
 interface ViewStore {
   /** The marked object. The object sheet describes it, and the edge arrow points to it. */
   selectedObject: SkyObject | null;
-  /** The object that the camera has yet to slew to. The render loop clears it. */
+  /** The object that the camera has yet to slew to. `useCamera` clears it. */
   slewTarget: SkyObject | null;
   /** Sensor mode is stored, but a drag or a slew holds the view. */
   isTrackingPaused: boolean;

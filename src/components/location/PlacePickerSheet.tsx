@@ -62,7 +62,7 @@ export const PlacePickerSheet = (): ReactElement => {
           <PlaceRow key={place.id} place={place} onActivate={pickPlace} />
         ))}
         {places.length === 0 && (
-          <Typography variant="detail" color="muted">
+          <Typography variant="detail" color="muted" className="px-1 pt-3">
             {t('places:empty')}
           </Typography>
         )}

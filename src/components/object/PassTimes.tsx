@@ -4,10 +4,11 @@ import { View } from 'react-native';
 
 import { showObjectAtTime } from '@/actions/time';
 import type { TrackPoint } from '@/astronomy/track';
-import { Grid } from '@/components/time/Grid';
+import { Grid } from '@/components/Grid';
 import { JumpButton } from '@/components/time/JumpButton';
 import { Typography } from '@/components/Typography';
-import { formatAltitude, getCompassPointIndex } from '@/helpers/angleFormat';
+import { formatAltitude } from '@/helpers/angleFormat';
+import { useCompassPointFormat } from '@/hooks/useCompassPointFormat';
 import { useObserver } from '@/hooks/useObserver';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
@@ -22,14 +23,14 @@ interface PassButtonProps {
 }
 
 const PassButton = ({ details, name, point }: PassButtonProps): ReactElement => {
-  const { t } = useTranslation(['object', 'common']);
+  const { t } = useTranslation('object');
   const { timeZone } = useObserver();
   const { formatTime, formatMonthDay, isSameDay } = useTimeFormat();
-  const compassPoints = t('common:compassPoints', { returnObjects: true });
+  const formatCompassPoint = useCompassPointFormat();
   const location =
     name === 'highestPoint'
       ? formatAltitude(point.altitudeDeg)
-      : compassPoints[getCompassPointIndex(point.azimuthDeg)];
+      : formatCompassPoint(point.azimuthDeg);
   const isToday = isSameDay(point.utcMs, details.utcMs);
 
   return (

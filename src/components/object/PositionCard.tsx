@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { ObjectPosition } from '@/astronomy/objectPosition';
 import { Card } from '@/components/Card';
-import { Grid } from '@/components/time/Grid';
+import { Grid } from '@/components/Grid';
 import { Typography } from '@/components/Typography';
 import {
   formatAltitude,

@@ -9,7 +9,7 @@ import { getObjectDesignations, getObjectName } from '@/catalog/skyObjects';
 import { ListRow } from '@/components/ListRow';
 import { getObjectIcon } from '@/components/object/getObjectIcon';
 import { Typography } from '@/components/Typography';
-import { getCompassPointIndex } from '@/helpers/angleFormat';
+import { useCompassPointFormat } from '@/hooks/useCompassPointFormat';
 import { useObjectTypeLabel } from '@/hooks/useObjectTypeLabel';
 import { useObserver } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
@@ -28,15 +28,13 @@ export const SearchResultRow = memo(function SearchResultRow({
   const { t } = useTranslation();
   const { clock } = useServices();
   const getTypeLabel = useObjectTypeLabel();
+  const formatCompassPoint = useCompassPointFormat();
   const { altitudeDeg, azimuthDeg } = computeObjectPosition(
     object,
     getSkyUtcMs(clock),
     useObserver(),
   );
   const isUp = altitudeDeg >= 0;
-  const compassPoint = t('compassPoints', { returnObjects: true })[
-    getCompassPointIndex(azimuthDeg)
-  ];
 
   const handlePress = (): void => {
     closeSheet('search');
@@ -55,7 +53,9 @@ export const SearchResultRow = memo(function SearchResultRow({
           color={isUp ? 'foreground' : 'muted'}
           className="max-w-[30%] text-right"
         >
-          {isUp ? `${Math.round(altitudeDeg)}° ${compassPoint}` : t('belowHorizon')}
+          {isUp
+            ? `${Math.round(altitudeDeg)}° ${formatCompassPoint(azimuthDeg)}`
+            : t('belowHorizon')}
         </Typography>
       }
       onPress={handlePress}

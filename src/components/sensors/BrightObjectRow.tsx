@@ -5,7 +5,7 @@ import { getObjectName } from '@/catalog/skyObjects';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
 import { getObjectIcon } from '@/components/object/getObjectIcon';
-import { getCompassPointIndex } from '@/helpers/angleFormat';
+import { useCompassPointFormat } from '@/hooks/useCompassPointFormat';
 import { useObjectTypeLabel } from '@/hooks/useObjectTypeLabel';
 import type { BrightObject } from '@/orientation/brightObjects';
 
@@ -20,14 +20,14 @@ export const BrightObjectRow = ({
   isBestMatch = false,
   onPress,
 }: BrightObjectRowProps): ReactElement => {
-  const { t } = useTranslation(['sensors', 'common']);
+  const { t } = useTranslation('sensors');
   const getTypeLabel = useObjectTypeLabel();
-  const compassPoints = t('common:compassPoints', { returnObjects: true });
+  const formatCompassPoint = useCompassPointFormat();
   const name = getObjectName(object);
   const type = getTypeLabel(object);
   const location = t('location', {
     altitudeDeg: Math.round(altitudeDeg),
-    compassPoint: compassPoints[getCompassPointIndex(azimuthDeg)],
+    compassPoint: formatCompassPoint(azimuthDeg),
   });
   const details = [
     isBestMatch && t('identify.bestMatch'),

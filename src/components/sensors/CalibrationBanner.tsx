@@ -20,7 +20,7 @@ export const CalibrationBanner = ({ onAlign }: { onAlign?: () => void }): ReactE
       <Touchable
         accessibilityHint={t('opensHelp')}
         className="shrink flex-row items-center gap-2 px-3 py-1"
-        onPress={() => router.push('/calibration')}
+        onPress={() => router.navigate('/calibration')}
       >
         <Icon name="compass-outline" color="warning" sizePt={20} />
         <Typography variant="detail" className="shrink">

@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import type { Camera } from '@/camera/camera';
 import { getViewCoordinates } from '@/camera/levelView';
 import { Typography } from '@/components/Typography';
-import { formatAltitude, formatAzimuth, getCompassPointIndex } from '@/helpers/angleFormat';
+import { formatAltitude, formatAzimuth } from '@/helpers/angleFormat';
+import { type CompassPointFormatter, useCompassPointFormat } from '@/hooks/useCompassPointFormat';
 import { useIsSkyVisible } from '@/hooks/useIsSkyVisible';
 import { useSampledValue } from '@/hooks/useSampledValue';
 
@@ -16,12 +17,11 @@ interface ReadoutProps {
 /** The only component that renders while the view turns, so it is one text. */
 const ReadoutValues = ({
   camera,
-  compassPoints,
-}: ReadoutProps & { compassPoints: string[] }): ReactElement => {
+  formatCompassPoint,
+}: ReadoutProps & { formatCompassPoint: CompassPointFormatter }): ReactElement => {
   const values = useSampledValue(() => {
     const { altitudeDeg, azimuthDeg } = getViewCoordinates(camera.viewToHorizontal);
-    const compassPoint = compassPoints[getCompassPointIndex(azimuthDeg)];
-    return `${formatAltitude(altitudeDeg)}\n${formatAzimuth(azimuthDeg)} ${compassPoint}`;
+    return `${formatAltitude(altitudeDeg)}\n${formatAzimuth(azimuthDeg)} ${formatCompassPoint(azimuthDeg)}`;
   }, useIsSkyVisible());
 
   return (
@@ -36,7 +36,8 @@ const ReadoutValues = ({
 };
 
 export const Readout = ({ camera }: ReadoutProps): ReactElement => {
-  const { t } = useTranslation(['sky', 'common']);
+  const { t } = useTranslation('sky');
+  const formatCompassPoint = useCompassPointFormat();
   return (
     <View
       role="group"
@@ -46,10 +47,7 @@ export const Readout = ({ camera }: ReadoutProps): ReactElement => {
       <Typography variant="caption" color="muted" aria-label={t('readout.spokenNames')}>
         {t('readout.names')}
       </Typography>
-      <ReadoutValues
-        camera={camera}
-        compassPoints={t('common:compassPoints', { returnObjects: true })}
-      />
+      <ReadoutValues camera={camera} formatCompassPoint={formatCompassPoint} />
     </View>
   );
 };

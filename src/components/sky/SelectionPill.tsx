@@ -10,6 +10,8 @@ import { getObjectName } from '@/catalog/skyObjects';
 import { IconButton } from '@/components/IconButton';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
+import { getObjectType } from '@/helpers/objectType';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useObjectTypeLabel } from '@/hooks/useObjectTypeLabel';
 import { useObserver } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
@@ -46,6 +48,10 @@ export const SelectionPill = ({ object }: { object: SkyObject }): ReactElement =
   const getTypeLabel = useObjectTypeLabel();
   const horizonNote = useHorizonNote(object);
   const trackingMode = useTrackingMode();
+  // In landscape the pill is narrow, and a second row would reach the reticle.
+  const textWidthClass = useIsLandscape() ? 'basis-28' : 'basis-44';
+  const warning =
+    horizonNote ?? (getObjectType(object) === 'sun' ? t('selection.eyeSafety') : null);
 
   return (
     <View
@@ -55,12 +61,12 @@ export const SelectionPill = ({ object }: { object: SkyObject }): ReactElement =
     >
       <View className="flex-1 flex-row flex-wrap gap-x-2">
         <Touchable
-          className="shrink grow basis-44 justify-center py-1"
+          className={`shrink grow justify-center py-1 ${textWidthClass}`}
           onPress={() => selectObject(object)}
         >
           <Typography variant="label">{getObjectName(object)}</Typography>
-          <Typography variant="caption" color={horizonNote ? 'warning' : 'muted'}>
-            {horizonNote ?? getTypeLabel(object)}
+          <Typography variant="caption" color={warning ? 'warning' : 'muted'}>
+            {warning ?? getTypeLabel(object)}
           </Typography>
         </Touchable>
         {(trackingMode === 'paused' || trackingMode === 'manual') && (

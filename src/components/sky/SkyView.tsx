@@ -21,13 +21,15 @@ interface SkyViewProps {
   viewport: Viewport;
 }
 
+const isOverheadChartActive = ({ motion }: Camera): boolean =>
+  motion.mode === 'tracking' && motion.overheadChart.isActive;
+
 export const SkyView = ({ camera, tracker, viewport }: SkyViewProps): ReactElement => {
   const { t } = useTranslation('sky');
   const { GlView } = useServices();
   const isVisible = useIsSkyVisible();
   const isMotionReduced = useReducedMotion();
-  // The arrow may guide the user to an object underfoot, which takes the screen-up pose.
-  const isOverheadChartAllowed = useViewStore((view) => view.selectedObject === null);
+  const hasSelection = useViewStore((view) => view.selectedObject !== null);
   const { setContext, drawFrame, pickObject } = useSkyRenderer(viewport, isVisible);
 
   useFrameLoop(isVisible, (frameTimeMs, elapsedS) => {
@@ -35,7 +37,8 @@ export const SkyView = ({ camera, tracker, viewport }: SkyViewProps): ReactEleme
       frameTimeMs,
       elapsedS,
       tracker,
-      isOverheadChartAllowed,
+      // The arrow may lead to the nadir, which takes the screen-up pose. A tap on the chart keeps it.
+      isOverheadChartAllowed: !hasSelection || isOverheadChartActive(camera),
       isMotionReduced,
     });
     drawFrame(camera, frameTimeMs);

@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import { useObserver } from '@/hooks/useObserver';
+import { useObserverName } from '@/hooks/useObserverName';
 import { useSkyTime } from '@/hooks/useSkyTime';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { useTimeStore } from '@/stores/time.store';
@@ -20,8 +21,8 @@ const OBSERVER_ICONS = {
 
 const PlaceButton = (): ReactElement => {
   const { t } = useTranslation('sky');
-  const { source, placeName } = useObserver();
-  const name = placeName ?? t(source === 'fix' ? 'strip.currentLocation' : 'strip.noPlace');
+  const { source } = useObserver();
+  const name = useObserverName();
   return (
     <Touchable
       aria-label={t('strip.changePlace', { name })}

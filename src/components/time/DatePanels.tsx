@@ -4,11 +4,13 @@ import { View } from 'react-native';
 
 import { Typography } from '@/components/Typography';
 import { countDaysInMonth, YEAR_RANGE } from '@/helpers/timeSteps';
+import { useClockPreferences } from '@/hooks/useClockPreferences';
 import { useZoneFormat } from '@/hooks/useTimeFormat';
 
 import { listRange, OptionGrid, type PanelProps } from './OptionGrid';
 
 const DAYS_PER_WEEK = 7;
+const MONDAY_INDEX = 1;
 /** Seven weekday names fit a 360 pt screen up to this text size. */
 const MAX_WEEKDAY_FONT_SCALE = 1.5;
 
@@ -62,8 +64,10 @@ export const DayPanel = ({
 }: PanelProps): ReactElement => {
   const { t } = useTranslation('time');
   const { formatWeekday } = useZoneFormat('UTC');
-  // Weeks start on Monday, so the weekday number of the previous month's last day is the offset.
-  const leadingCellCount = new Date(Date.UTC(year, monthIndex, 0)).getUTCDay();
+  const { firstWeekdayIndex = MONDAY_INDEX } = useClockPreferences();
+  const monthStartWeekdayIndex = new Date(Date.UTC(year, monthIndex, 1)).getUTCDay();
+  const leadingCellCount =
+    (monthStartWeekdayIndex - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
   return (
     <View className="grow gap-1">
       <View aria-hidden className="flex-row">

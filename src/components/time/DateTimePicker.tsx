@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { changeDateTime } from '@/actions/time';
+import { Grid } from '@/components/Grid';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import { type DateTimeField, getDateTimeFields } from '@/helpers/timeSteps';
@@ -11,7 +12,6 @@ import { useServices } from '@/hooks/useServices';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 
 import { DayPanel, MonthPanel, YearPanel } from './DatePanels';
-import { Grid } from './Grid';
 import { formatMinute, HourPanel, MinutePanel } from './TimePanels';
 
 const PANELS = {

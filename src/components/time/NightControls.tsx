@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { setManualTime } from '@/actions/time';
 import { computeNight, type Night } from '@/astronomy/night';
 import { isWithinInterval, type TimeInterval } from '@/astronomy/timeSearch';
+import { Grid } from '@/components/Grid';
 import { Slider } from '@/components/Slider';
 import { MINUTE_MS } from '@/helpers/timeUnits';
 import { useNightMemo } from '@/hooks/useNightMemo';
@@ -13,7 +14,6 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { useTimeStore } from '@/stores/time.store';
 import type { GeoPosition } from '@/types/place';
 
-import { Grid } from './Grid';
 import { JumpButton } from './JumpButton';
 import {
   listNightMilestones,

@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { Grid } from '@/components/Grid';
 import type { DateTimeFields } from '@/helpers/timeSteps';
 
-import { Grid } from './Grid';
 import { OptionButton } from './OptionButton';
 
 /** A panel edits one field of the date and time picker. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { pausePlayback, setPlaybackSpeed, startPlayback } from '@/actions/time';
+import { Grid } from '@/components/Grid';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import { useObserver } from '@/hooks/useObserver';
@@ -10,7 +11,6 @@ import { useServices } from '@/hooks/useServices';
 import { useTimeStore } from '@/stores/time.store';
 import { PLAYBACK_RATES, type PlaybackDirection, type PlaybackSpeed } from '@/types/time';
 
-import { Grid } from './Grid';
 import { OptionButton } from './OptionButton';
 
 const PLAYBACK_SPEEDS = Object.keys(PLAYBACK_RATES) as PlaybackSpeed[];

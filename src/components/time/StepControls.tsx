@@ -2,12 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { returnToLiveTime, stepDays, stepHours } from '@/actions/time';
+import { Grid } from '@/components/Grid';
 import { Touchable } from '@/components/Touchable';
 import { Typography } from '@/components/Typography';
 import { useObserver } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
-
-import { Grid } from './Grid';
 
 interface StepButtonProps {
   label: string;

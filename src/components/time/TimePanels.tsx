@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { stepMinutes } from '@/actions/time';
 import { Button } from '@/components/Button';
+import { Grid } from '@/components/Grid';
 import { HOUR_MS } from '@/helpers/timeUnits';
 import { useObserver } from '@/hooks/useObserver';
 import { useServices } from '@/hooks/useServices';
 import { useZoneFormat } from '@/hooks/useTimeFormat';
 
-import { Grid } from './Grid';
 import { listRange, OptionGrid, type PanelProps } from './OptionGrid';
 
 export const formatMinute = (minute: number): string => String(minute).padStart(2, '0');

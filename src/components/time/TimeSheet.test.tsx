@@ -4,6 +4,7 @@ import { getSkyUtcMs } from '@/actions/time';
 import { useTimeStore } from '@/stores/time.store';
 
 import { createComponentHost } from '../../../dev/testing/createComponentHost';
+import { BRITISH_CLOCK_PREFERENCES } from '../../../dev/testing/defaultScene';
 import { TimeSheet } from './TimeSheet';
 
 const UPDATE_INTERVAL_MS = 200;
@@ -72,4 +73,17 @@ it('plays in reverse at the chosen speed, until Pause', () => {
   pressControl(screen.getByLabelText('Play in reverse'));
   pressControl(screen.getByLabelText('Pause'));
   expect(getTimeField()).toHaveTextContent('22:48');
+});
+
+it.each([
+  [0, 'Sun Mon Tue Wed Thu Fri Sat'],
+  [1, 'Mon Tue Wed Thu Fri Sat Sun'],
+  [6, 'Sat Sun Mon Tue Wed Thu Fri'],
+])('orders the calendar columns for firstWeekdayIndex %i', (firstWeekdayIndex, expected) => {
+  host.clock.getPreferences = () => ({ ...BRITISH_CLOCK_PREFERENCES, firstWeekdayIndex });
+  fireEvent.press(getDateField());
+  const headings = screen.getAllByText(/^(Sun|Mon|Tue|Wed|Thu|Fri|Sat)$/, {
+    includeHiddenElements: true,
+  });
+  expect(headings.map(({ props }) => props.children).join(' ')).toBe(expected);
 });

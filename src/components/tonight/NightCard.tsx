@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import type { Night } from '@/astronomy/night';
 import { Card } from '@/components/Card';
-import { Grid } from '@/components/time/Grid';
+import { Grid } from '@/components/Grid';
 import { HourAxis } from '@/components/time/HourAxis';
 import { JumpButton } from '@/components/time/JumpButton';
 import { listNightMilestones } from '@/components/time/listNightMilestones';

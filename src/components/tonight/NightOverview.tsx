@@ -9,6 +9,7 @@ import { Typography } from '@/components/Typography';
 import { DAY_MS } from '@/helpers/timeUnits';
 import { useCatalog } from '@/hooks/useCatalog';
 import { useObserver } from '@/hooks/useObserver';
+import { useObserverName } from '@/hooks/useObserverName';
 import { useSlicedComputation } from '@/hooks/useSlicedComputation';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import type { TonightInputs } from '@/hooks/useTonightInputs';
@@ -26,13 +27,14 @@ import { TargetSection } from './TargetSection';
 
 const PlaceAndDates = ({ night }: { night: Night }): ReactElement => {
   const { t } = useTranslation('tonight');
-  const { source, placeName } = useObserver();
+  const { source } = useObserver();
+  const observerName = useObserverName();
   const { formatMonthDay, formatDate } = useTimeFormat();
   return (
     <>
       <Typography variant="detail" color="muted" className="px-1">
         {t('nightDates', {
-          place: placeName ?? t(source === 'fix' ? 'currentLocation' : 'noPlace'),
+          place: observerName,
           start: formatMonthDay(night.midnightUtcMs - DAY_MS / 2),
           end: formatDate(night.midnightUtcMs + DAY_MS / 2),
         })}

@@ -7,6 +7,8 @@ import { describeNight } from './describeNight';
 
 const TIME_FORMAT = createTimeFormat('Europe/Madrid', { locale: 'en-GB', uses24HourClock: true });
 
+const SOUTH_POLE = { latitudeDeg: -90, longitudeDeg: 0, elevationM: 0 };
+
 const getNight = (utc, position) => computeTonight(Date.parse(utc), position).night;
 
 const listMilestoneNames = (night) =>
@@ -45,7 +47,13 @@ describe('describeNight', () => {
     ],
     ['a bright night', '2027-04-25T22:00Z', TROMSO, /^Twilight all night: /],
     ['a polar day', '2027-06-21T22:00Z', TROMSO, /^The Sun does not set: /],
-    ['a polar night', '2027-12-21T22:00Z', TROMSO, /darkness: The Sun does not rise/],
+    [
+      'a polar night',
+      '2027-12-21T22:00Z',
+      TROMSO,
+      /darkness: 16:55 to 03:35\nThe Sun does not rise$/,
+    ],
+    ['a whole day of darkness', '2027-06-21T22:00Z', SOUTH_POLE, /all 24 h of darkness/],
   ])('describes %s', (_, utc, position, expected) => {
     const { headline, detail } = describeNight(getNight(utc, position), TIME_FORMAT);
     expect(`${headline}: ${detail}`).toMatch(expected);

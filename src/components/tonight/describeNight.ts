@@ -18,7 +18,8 @@ const describeTotalDuration = (intervals: TimeInterval[]): string => {
   );
   const totalMinutes = Math.round(totalMs / MINUTE_MS);
   const parts = { hours: Math.floor(totalMinutes / 60), minutes: totalMinutes % 60 };
-  return i18n.t(`tonight:duration.${parts.hours > 0 ? 'hoursAndMinutes' : 'minutes'}`, parts);
+  if (parts.hours === 0) return i18n.t('tonight:duration.minutes', parts);
+  return i18n.t(`tonight:duration.${parts.minutes === 0 ? 'hours' : 'hoursAndMinutes'}`, parts);
 };
 
 export const describeInterval = (
@@ -69,6 +70,6 @@ export const describeNight = (night: Night, timeFormat: TimeFormat): NightDescri
   const isPolarNight = night.kind === 'polarNight';
   return {
     headline,
-    detail: isPolarNight ? `${i18n.t('tonight:night.polarNight')} · ${detail}` : detail,
+    detail: isPolarNight ? `${detail}\n${i18n.t('tonight:night.polarNight')}` : detail,
   };
 };

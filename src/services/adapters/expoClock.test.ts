@@ -4,6 +4,8 @@ import { AppState } from 'react-native';
 import { expoClock } from './expoClock';
 
 jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getLocales: () => [{ languageTag: 'en-US' }],
   getCalendars: jest.fn(() => [{ timeZone: 'Europe/Madrid' }]),
 }));
 
@@ -18,4 +20,13 @@ it('reads the time zone again when the app returns to the front', () => {
   const [, handleChange] = AppState.addEventListener.mock.lastCall;
   handleChange('active');
   expect(expoClock.getTimeZone()).toBe('Asia/Tokyo');
+});
+
+it('converts the native firstWeekday 1, which is Sunday, to index 0', () => {
+  getCalendars.mockReturnValue([{ uses24hourClock: false, firstWeekday: 1 }]);
+  expect(expoClock.getPreferences()).toEqual({
+    locale: 'en-US',
+    uses24HourClock: false,
+    firstWeekdayIndex: 0,
+  });
 });

@@ -1,4 +1,4 @@
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { AppState } from 'react-native';
 
 import type { Clock } from '../clock';
@@ -14,8 +14,12 @@ AppState.addEventListener('change', () => {
 export const expoClock: Clock = {
   getNowMs: () => Date.now(),
   getTimeZone: () => timeZone,
-  getPreferences: () => ({
-    locale: getLocales()[0].languageTag,
-    uses24HourClock: getCalendars()[0].uses24hourClock ?? true,
-  }),
+  getPreferences: () => {
+    const [{ uses24hourClock, firstWeekday }] = getCalendars();
+    return {
+      locale: getLocales()[0].languageTag,
+      uses24HourClock: uses24hourClock ?? true,
+      firstWeekdayIndex: firstWeekday === null ? undefined : firstWeekday - Weekday.SUNDAY,
+    };
+  },
 };
