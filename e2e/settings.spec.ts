@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { version } from '../package.json';
 import { type AppOptions, openApp, openTab, tapButton } from './support/app';
-import { expectOnlyRed } from './support/pixels';
+import { expectOnlyRed, readPixelsAround } from './support/pixels';
 import { expect, test } from './support/test';
 import { moveFingers } from './support/touch';
 
@@ -28,6 +28,21 @@ test('follows the finger on a slider, and stores its value on release', async ({
 
   await liftFinger();
   await expect.poll(() => readStoredSettings(page)).toMatchObject({ magLimit: 3 });
+});
+
+test('draws fewer stars on the return from lowering the magnitude limit', async ({ page }) => {
+  const countStarPixels = async () =>
+    (await readPixelsAround(page, { x: 195, y: 240 }, 130)).filter(({ red }) => red > 50).length;
+  const layers = { lines: false, labels: false, planets: false, milkyWay: false };
+  await openApp(page, { settings: { layers } });
+  const initialPixelCount = await countStarPixels();
+
+  await openTab(page, 'Settings');
+  await page.getByRole('slider', { name: 'Magnitude limit' }).tap({ position: { x: 2, y: 46 } });
+  await openTab(page, 'Sky');
+
+  await expect.poll(countStarPixels).toBeLessThan(0.7 * initialPixelCount);
+  expect(await countStarPixels()).toBeGreaterThan(0);
 });
 
 test('shows only red on Settings, its dialog and About in night mode', async ({ page }) => {

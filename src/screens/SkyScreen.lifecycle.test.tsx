@@ -87,6 +87,13 @@ it.each(['inactive', 'background'])(
   },
 );
 
+it('requests no position during 30 minutes in the background', async () => {
+  const { location } = await renderApp();
+  await setAppState('background');
+  await advanceTime(30 * 60_000);
+  expect(location.requestCounts.position).toBe(1);
+});
+
 it('leaves a context untouched until the app is active', async () => {
   await renderApp();
   await setAppState('inactive');

@@ -54,3 +54,13 @@ it('prompts for a place from the timeout until a late fix arrives', async () => 
   await advanceTime(0);
   expect(screen.queryByText('Location unknown')).toBeNull();
 });
+
+it('keeps the active place when a fix arrives', async () => {
+  const storage = createMemoryStorage({
+    places: JSON.stringify([{ ...CAPE_TOWN, isActive: true }]),
+  });
+  const { location } = await renderApp({ locationStatus: 'pending', storage });
+  location.deliverFix(MADRID);
+  await advanceTime(0);
+  expect(getPlaceButton('Cape Town')).toBeVisible();
+});

@@ -1,7 +1,9 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
-import { startPlayback } from '@/actions/time';
+import { setManualTime, startPlayback } from '@/actions/time';
+import { TROMSO } from '@/astronomy/fixtures/scenes';
 import { findObjectByKey } from '@/catalog/skyObjects';
+import { useLocationStore } from '@/stores/location.store';
 import { useSkyDataStore } from '@/stores/skyData.store';
 import { useTimeStore } from '@/stores/time.store';
 
@@ -71,3 +73,22 @@ it('pauses playback', () => {
   renderSheet('body:sun');
   expect(useTimeStore.getState().playback).toBeNull();
 });
+
+it.each([
+  ['2027-06-21T22:00Z', 'Up all day'],
+  ['2027-12-21T11:00Z', 'Does not rise'],
+])('describes the Sun in Tromsø at %s as "%s"', (utc, expected) => {
+  useLocationStore.setState({ fix: TROMSO });
+  setManualTime(Date.parse(utc), 'Europe/Oslo');
+  renderSheet('body:sun');
+  expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it.each(['1900-01-01T00:00Z', '2100-12-31T23:59Z'])(
+  "shows the Moon's rise at the limit %s",
+  (utc) => {
+    setManualTime(Date.parse(utc), 'UTC');
+    renderSheet('body:moon');
+    expect(screen.getByLabelText(/^Rise, \d\d:\d\d/)).toBeOnTheScreen();
+  },
+);

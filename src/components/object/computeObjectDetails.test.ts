@@ -70,6 +70,19 @@ describe('computeObjectDetails', () => {
     expect(Math.abs(position.altitudeDeg - expectedAltitudeDeg)).toBeLessThan(0.1);
   });
 
+  it.each([
+    ['2027-01-16T00:00Z', 32.1, 191.2],
+    ['2027-03-27T22:00+01:00', 24.4, 216.8],
+    ['2027-03-28T22:00+02:00', 29.7, 203],
+  ])(
+    'finds Sirius from Madrid at %s at altitude %d° and azimuth %d°',
+    (utc, altitudeDeg, azimuthDeg) => {
+      const { position } = computeDetails(KEYS.Sirius, utc);
+      expect(Math.abs(position.altitudeDeg - altitudeDeg)).toBeLessThan(0.1);
+      expect(Math.abs(position.azimuthDeg - azimuthDeg)).toBeLessThan(0.1);
+    },
+  );
+
   it("keeps the sign of Mintaka's declination in both epochs", () => {
     const { j2000, ofDate } = computeDetails(KEYS.Mintaka).position;
     expect(formatDeclination(j2000.decDeg)).toBe('−0° 17′ 57″');

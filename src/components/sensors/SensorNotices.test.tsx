@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { openSheet } from '@/actions/sheets';
+import savedPlaces from '@/storage/fixtures/places-1.0.json';
 import { useSettingsStore } from '@/stores/settings.store';
 import { useTimeStore } from '@/stores/time.store';
 
@@ -8,17 +9,7 @@ import { createMemoryStorage } from '../../../dev/createMemoryStorage';
 import { advanceTime, renderApp, setAppState } from '../../../dev/testing/renderApp';
 
 const AIMED_AT_SIRIUS = { altitudeDeg: 29.9, azimuthDeg: 157.6 };
-const CAPE_TOWN = {
-  id: '6f1c2a34-5b6d-4e7f-8a9b-0c1d2e3f4a5b',
-  name: 'Cape Town',
-  latitudeDeg: -33.92,
-  longitudeDeg: 18.42,
-  elevationM: 0,
-  timeZone: 'Africa/Johannesburg',
-  isActive: true,
-  createdAt: '2027-01-01T00:00:00.000Z',
-  updatedAt: '2027-01-01T00:00:00.000Z',
-};
+const CAPE_TOWN = { ...savedPlaces[1], isActive: true };
 
 const createStorageWithActivePlace = () =>
   createMemoryStorage({ places: JSON.stringify([CAPE_TOWN]) });
@@ -45,6 +36,12 @@ it('switches to manual mode within 3 s of silence, and tracks again after Retry'
   await pressButton('Retry');
   await advanceTime(800);
   expect(screen.getByText(/90\.0° E/)).toBeOnTheScreen();
+});
+
+it('opens in manual mode with no magnetometer, and says why', async () => {
+  await renderApp({ availableSensors: 'no-magnetometer' });
+  expect(screen.getByRole('button', { name: /^Compass mode: manual/ })).toBeOnTheScreen();
+  expect(screen.getByText(/^This device has no compass/)).toBeOnTheScreen();
 });
 
 it('shows a dismissed notice again when the compass button is pressed', async () => {
