@@ -38,3 +38,17 @@ for (const nightStrength of [1, 0.5]) {
     await expectOnlyRed(page, 'Settings');
   });
 }
+
+test('shows only red on the sensor notices and the error screen', async ({ page }) => {
+  await openApp(page, { availableSensors: 'no-magnetometer', settings: { nightMode: true } });
+  await expect(page.getByText(/has no compass/)).toBeVisible();
+  await expectOnlyRed(page, 'sensor notices');
+
+  await page.evaluate(() => {
+    WebGL2RenderingContext.prototype.clear = () => {
+      throw new Error('Injected GL failure');
+    };
+  });
+  await expect(page.getByText('Something went wrong')).toBeVisible();
+  await expectOnlyRed(page, 'error screen');
+});

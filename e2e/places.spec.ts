@@ -79,32 +79,36 @@ test('renders a few rows of 1,000 places, and finds the last with the filter', a
   await expect(page.getByRole('radio')).toHaveText([/Site 1000/]);
 });
 
-test('shows only red on the place screens in night mode', async ({ page }) => {
-  await openPlaces(page, { settings: { nightMode: true }, places: savedPlaces });
-  await tapButton(page, 'Delete Cape Town');
-  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
-  await expectOnlyRed(page, 'list with Undo');
+for (const nightStrength of [1, 0.5]) {
+  test(`shows only red on the place screens in night mode, at strength ${nightStrength}`, async ({
+    page,
+  }) => {
+    await openPlaces(page, { settings: { nightMode: true, nightStrength }, places: savedPlaces });
+    await tapButton(page, 'Delete Cape Town');
+    await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
+    await expectOnlyRed(page, 'list with Undo');
 
-  await tapButton(page, 'Edit Madrid');
-  await getField(page, 'Latitude').fill('95');
-  await tapButton(page, 'Save');
-  await expect(page.getByText('Latitude must be between')).toBeVisible();
-  await getField(page, 'Name').selectText();
-  await expectOnlyRed(page, 'form with an error and selected text');
+    await tapButton(page, 'Edit Madrid');
+    await getField(page, 'Latitude').fill('95');
+    await tapButton(page, 'Save');
+    await expect(page.getByText('Latitude must be between')).toBeVisible();
+    await getField(page, 'Name').selectText();
+    await expectOnlyRed(page, 'form with an error and selected text');
 
-  await tapButton(page, /^Time zone/);
-  await expect(getChoice(page, 'Automatic')).toBeChecked();
-  await expectOnlyRed(page, 'time zone picker');
-  await getChoice(page, 'Africa/Abidjan').tap();
+    await tapButton(page, /^Time zone/);
+    await expect(getChoice(page, 'Automatic')).toBeChecked();
+    await expectOnlyRed(page, 'time zone picker');
+    await getChoice(page, 'Africa/Abidjan').tap();
 
-  await tapButton(page, 'Find a town');
-  await getField(page, 'Town or city').fill('luxor');
-  await expect(page.getByText('Egypt').first()).toBeVisible();
-  await expectOnlyRed(page, 'town search');
-  await tapButton(page, /^Luxor Egypt/);
+    await tapButton(page, 'Find a town');
+    await getField(page, 'Town or city').fill('luxor');
+    await expect(page.getByText('Egypt').first()).toBeVisible();
+    await expectOnlyRed(page, 'town search');
+    await tapButton(page, /^Luxor Egypt/);
 
-  await expect(getField(page, 'Latitude')).toHaveValue('25.699');
-  await tapButton(page, 'Back');
-  await expect(page.getByRole('alertdialog', { name: 'Discard changes?' })).toBeVisible();
-  await expectOnlyRed(page, 'discard dialog');
-});
+    await expect(getField(page, 'Latitude')).toHaveValue('25.699');
+    await tapButton(page, 'Back');
+    await expect(page.getByRole('alertdialog', { name: 'Discard changes?' })).toBeVisible();
+    await expectOnlyRed(page, 'discard dialog');
+  });
+}

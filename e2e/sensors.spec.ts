@@ -89,35 +89,39 @@ test('identifies Sirius through a compass error of 25°, and aligns on it', asyn
   });
 });
 
-test('leads from the calibration banner to the help and Align, all in red', async ({ page }) => {
-  await openApp(page, { ...SIRIUS, fieldScale: 2, settings: { nightMode: true } });
+for (const nightStrength of [1, 0.5]) {
+  test(`leads from the calibration banner to the help and Align, all in red, at strength ${nightStrength}`, async ({
+    page,
+  }) => {
+    await openApp(page, { ...SIRIUS, fieldScale: 2, settings: { nightMode: true, nightStrength } });
 
-  await test.step('the sky accepts taps under the banner', async () => {
-    await expect(page.getByText(BANNER)).toBeVisible();
-    await tapButton(page, 'What is that?');
-    await expect(getSheetButton(page, /^Sirius/)).toBeInViewport();
-    await expectOnlyRed(page, 'banner and "What is that?"');
-    await closeSheet(page);
-  });
+    await test.step('the sky accepts taps under the banner', async () => {
+      await expect(page.getByText(BANNER)).toBeVisible();
+      await tapButton(page, 'What is that?');
+      await expect(getSheetButton(page, /^Sirius/)).toBeInViewport();
+      await expectOnlyRed(page, 'banner and "What is that?"');
+      await closeSheet(page);
+    });
 
-  await test.step('the help leads to Align', async () => {
-    await tapButton(page, BANNER);
-    await expect(
-      page.getByRole('img', { name: 'A phone moving along a figure eight' }),
-    ).toBeVisible();
-    await expectOnlyRed(page, 'calibration help');
-    await tapButton(page, 'Align the view');
-    await getSheetButton(page, /^Sirius/).tap();
-    await expect(page.getByText('Align on Sirius')).toBeVisible();
-    await expectOnlyRed(page, 'aiming step');
-    await tapButton(page, 'Cancel');
-  });
+    await test.step('the help leads to Align', async () => {
+      await tapButton(page, BANNER);
+      await expect(
+        page.getByRole('img', { name: 'A phone moving along a figure eight' }),
+      ).toBeVisible();
+      await expectOnlyRed(page, 'calibration help');
+      await tapButton(page, 'Align the view');
+      await getSheetButton(page, /^Sirius/).tap();
+      await expect(page.getByText('Align on Sirius')).toBeVisible();
+      await expectOnlyRed(page, 'aiming step');
+      await tapButton(page, 'Cancel');
+    });
 
-  await test.step('the banner offers Align, and clears by itself', async () => {
-    await tapButton(page, 'Align');
-    await expect(getSheetButton(page, /^Moon/)).toBeInViewport();
-    await expectOnlyRed(page, 'Align sheet');
-    await page.evaluate(() => window.fakeServices.phone.setFaults({ fieldScale: 1 }));
-    await expect(page.getByText(BANNER)).toBeHidden();
+    await test.step('the banner offers Align, and clears by itself', async () => {
+      await tapButton(page, 'Align');
+      await expect(getSheetButton(page, /^Moon/)).toBeInViewport();
+      await expectOnlyRed(page, 'Align sheet');
+      await page.evaluate(() => window.fakeServices.phone.setFaults({ fieldScale: 1 }));
+      await expect(page.getByText(BANNER)).toBeHidden();
+    });
   });
-});
+}

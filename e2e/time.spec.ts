@@ -78,16 +78,20 @@ test('the time sheet moves the sky through time', async ({ page }) => {
   });
 });
 
-test('the time sheet and its picker are red in night mode', async ({ page }) => {
-  await openApp(page, { settings: { nightMode: true } });
-  await getStripTime(page).tap();
-  await tapButton(page, 'Play');
-  await expectOnlyRed(page, 'time sheet');
+for (const nightStrength of [1, 0.5]) {
+  test(`the time sheet and its picker are red in night mode, at strength ${nightStrength}`, async ({
+    page,
+  }) => {
+    await openApp(page, { settings: { nightMode: true, nightStrength } });
+    await getStripTime(page).tap();
+    await tapButton(page, 'Play');
+    await expectOnlyRed(page, 'time sheet');
 
-  await tapButton(page, /^Pick date/);
-  for (const field of ['Year', 'Month', 'Day', 'Hour', 'Minute']) {
-    await page.getByRole('tab', { name: `${field}, ` }).tap();
-    await expect(page.getByRole('radiogroup', { name: field })).toBeVisible();
-    await expectOnlyRed(page, `${field} panel`);
-  }
-});
+    await tapButton(page, /^Pick date/);
+    for (const field of ['Year', 'Month', 'Day', 'Hour', 'Minute']) {
+      await page.getByRole('tab', { name: `${field}, ` }).tap();
+      await expect(page.getByRole('radiogroup', { name: field })).toBeVisible();
+      await expectOnlyRed(page, `${field} panel`);
+    }
+  });
+}

@@ -12,7 +12,7 @@ import { ASSETS_DIRECTORY } from '../nodeAssets';
 const TEXTURE_DIRECTORY = path.join(ASSETS_DIRECTORY, 'textures');
 
 /** `AssetSource.loadTexture` for Node. As on a phone, the texture holds a file URI and no pixels. */
-export const loadFileTexture = async (name: TextureName): Promise<Texture> => {
+const loadFileTexture = async (name: TextureName): Promise<Texture> => {
   const fileName = readdirSync(TEXTURE_DIRECTORY).find((entry) => path.parse(entry).name === name);
   const filePath = path.join(TEXTURE_DIRECTORY, fileName ?? name);
   const { width, height } = await sharp(filePath).metadata();

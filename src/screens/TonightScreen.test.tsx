@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { toggleFavorite } from '@/actions/settings';
 import { setManualTime } from '@/actions/time';
 import * as tonightModule from '@/components/tonight/computeTonight';
+import { useSettingsStore } from '@/stores/settings.store';
 import { useTimeStore } from '@/stores/time.store';
 import { useViewStore } from '@/stores/view.store';
 
@@ -48,6 +49,13 @@ it('warns about eye safety at a solar eclipse', async () => {
   await runSlices();
   expect(screen.getByText('Partial solar eclipse')).toBeOnTheScreen();
   expect(screen.getByText(/^Never look at the Sun/)).toBeOnTheScreen();
+});
+
+it('zooms in on a solar eclipse', async () => {
+  await renderTonight('2027-08-01T20:00Z');
+  await runSlices();
+  fireEvent.press(screen.getByText('Partial solar eclipse'));
+  expect(useSettingsStore.getState().fovDeg).toBe(20);
 });
 
 it('computes another night only once the tab is shown again', async () => {

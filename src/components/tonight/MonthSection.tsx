@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { updateSettings } from '@/actions/settings';
 import { EyeSafetyWarning } from '@/components/object/EyeSafetyWarning';
 import { Section } from '@/components/Section';
 import { Typography } from '@/components/Typography';
@@ -9,7 +10,9 @@ import type { TimeFormat } from '@/helpers/timeFormat';
 import { getDateTimeFields } from '@/helpers/timeSteps';
 import { useObserver } from '@/hooks/useObserver';
 import { useOpenSky } from '@/hooks/useOpenSky';
+import { useServices } from '@/hooks/useServices';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { FOV_RANGE_DEG } from '@/types/settings';
 
 import { describeEvent } from './describeEvent';
 import type { CalendarEntry, CalendarMonth } from './generateCalendar';
@@ -27,12 +30,19 @@ const EventRow = memo(function EventRow({
 }: EventRowProps): ReactElement {
   const { t } = useTranslation('tonight');
   const { latitudeDeg, timeZone } = useObserver();
+  const { storage } = useServices();
   const openSky = useOpenSky();
   const { title, detail } = describeEvent(event, latitudeDeg, timeFormat);
   const viewUtcMs = bestUtcMs ?? event.utcMs;
   const bestTimeCaption = timeFormat.isSameDay(viewUtcMs, event.utcMs)
     ? t('bestAt')
     : t('bestOn', { date: timeFormat.formatMonthDay(viewUtcMs) });
+
+  const showEvent = (): void => {
+    // Overlapping discs are not enlarged, so they are tiny in a wide view.
+    if (event.kind === 'solarEclipse') void updateSettings(storage, { fovDeg: FOV_RANGE_DEG.min });
+    openSky(viewUtcMs, event.object);
+  };
 
   return (
     <TonightRow
@@ -48,7 +58,7 @@ const EventRow = memo(function EventRow({
       detail={isUnobservable ? t('events.notVisible') : detail}
       timeCaption={bestUtcMs === null ? undefined : bestTimeCaption}
       timeText={timeFormat.formatTime(viewUtcMs)}
-      onPress={() => openSky(viewUtcMs, event.object)}
+      onPress={showEvent}
     >
       {event.kind === 'solarEclipse' && <EyeSafetyWarning />}
     </TonightRow>

@@ -47,9 +47,12 @@ describe('generateCalendar', () => {
     expect(getSunAltitudeDeg(bestUtcMs)).toBeLessThan(-18);
   });
 
-  it('marks a shower whose radiant never rises as unobservable', async () => {
+  it('marks the showers whose radiants stay too low as unobservable', async () => {
     const southernEntries = await listEntries({ ...MADRID, latitudeDeg: -34 });
-    expect(southernEntries.find(({ event }) => event.name === 'Ursids').isUnobservable).toBe(true);
+    const names = southernEntries
+      .filter((entry) => entry.isUnobservable)
+      .map(({ event }) => event.name);
+    expect(names).toEqual(expect.arrayContaining(['Perseids', 'Quadrantids', 'Ursids']));
   });
 });
 

@@ -38,7 +38,9 @@ const createEntry = (event: SkyEvent, position: GeoPosition): CalendarEntry => {
     return { event, bestUtcMs: null, isUnobservable: false };
   }
   const nearestNight = computeNight(event.utcMs - MORNING_DURATION_MS, position);
-  const view = findBestView(event.object, nearestNight, position);
+  const target =
+    event.kind === 'meteorShower' ? { ...event.object, ...event.radiant } : event.object;
+  const view = findBestView(target, nearestNight, position);
   return { event, bestUtcMs: view?.utcMs ?? null, isUnobservable: view === null };
 };
 
