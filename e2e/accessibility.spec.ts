@@ -46,8 +46,9 @@ for (const [textSize, css] of [
   test(`has named 44 pt controls and no clipped text at ${textSize} on a small phone`, async ({
     page,
   }) => {
-    const expectNoDefects = async (screenName) =>
-      expect.soft(await listDefects(page), screenName).toEqual([]);
+    // A grid sizes its cells only after its first layout.
+    const expectNoDefects = (screenName) =>
+      expect.poll(() => listDefects(page), screenName).toEqual([]);
     await openApp(page);
     await page.addStyleTag({ content: css });
     await expectNoDefects('Sky');
