@@ -4,6 +4,7 @@ import { Modalize, type ModalizeProps } from 'react-native-modalize';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useScrollProps } from '@/hooks/useScrollProps';
 import { useServices } from '@/hooks/useServices';
 import { applyOpacity } from '@/theme/palette';
@@ -64,7 +65,7 @@ const SheetPanel = <Item,>({
 
   useEffect(() => modalizeRef.current?.open(), []);
 
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const fullHeight = height - insets.top - TOP_MARGIN_PT;
   const maxHeight = isLandscape ? fullHeight : Math.min(fullHeight, height * maxHeightFraction);
   const contentProps: ModalizeProps = listProps

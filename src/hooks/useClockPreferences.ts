@@ -5,7 +5,7 @@ import type { ClockPreferences } from '@/services/clock';
 
 import { useServices } from './useServices';
 
-/** Reading them is a blocking native call, and they change only while the app is not in front. */
+/** The preferences change only while the app is not in front. */
 export const useClockPreferences = (): ClockPreferences => {
   const { clock } = useServices();
   const [preferences, setPreferences] = useState(() => clock.getPreferences());

@@ -26,9 +26,9 @@ import type { SkyObject } from '@/types/catalog';
 import {
   ARROW_SIZE_PT,
   type ArrowPlacement,
-  placeEdgeArrow,
+  computeArrowPlacement,
   type UncoveredArea,
-} from './placeEdgeArrow';
+} from './arrowPlacement';
 
 /** The UI thread interpolates between samples. */
 const TIMING = { duration: SAMPLE_INTERVAL_MS, easing: Easing.linear };
@@ -100,7 +100,7 @@ export const EdgeArrow = ({ object, camera, viewport, area }: EdgeArrowProps): R
   const observer = useObserver();
   const placement = useSampledValue(() => {
     const { direction } = computeObjectPosition(object, getSkyUtcMs(clock), observer);
-    return placeEdgeArrow(direction, camera, viewport, area);
+    return computeArrowPlacement(direction, camera, viewport, area);
   }, useIsSkyVisible());
 
   return (

@@ -1,25 +1,28 @@
 import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { AppState } from 'react-native';
 
-import type { Clock } from '../clock';
+import type { Clock, ClockPreferences } from '../clock';
 
-const readTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
+const readSystemSettings = (): { timeZone: string; preferences: ClockPreferences } => {
+  const [{ timeZone, uses24hourClock, firstWeekday }] = getCalendars();
+  return {
+    timeZone: timeZone ?? 'UTC',
+    preferences: {
+      locale: getLocales()[0].languageTag,
+      uses24HourClock: uses24hourClock ?? true,
+      firstWeekdayIndex: firstWeekday === null ? undefined : firstWeekday - Weekday.SUNDAY,
+    },
+  };
+};
 
-// Components get the zone at every render, and reading it is a blocking native call.
-let timeZone = readTimeZone();
+// Many components get these values as they render, and each read is a blocking native call.
+let systemSettings = readSystemSettings();
 AppState.addEventListener('change', () => {
-  timeZone = readTimeZone();
+  systemSettings = readSystemSettings();
 });
 
 export const expoClock: Clock = {
   getNowMs: () => Date.now(),
-  getTimeZone: () => timeZone,
-  getPreferences: () => {
-    const [{ uses24hourClock, firstWeekday }] = getCalendars();
-    return {
-      locale: getLocales()[0].languageTag,
-      uses24HourClock: uses24hourClock ?? true,
-      firstWeekdayIndex: firstWeekday === null ? undefined : firstWeekday - Weekday.SUNDAY,
-    };
-  },
+  getTimeZone: () => systemSettings.timeZone,
+  getPreferences: () => systemSettings.preferences,
 };

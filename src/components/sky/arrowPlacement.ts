@@ -30,7 +30,7 @@ export interface ArrowPlacement {
 }
 
 /** Returns where the arrow to a horizontal `direction` stands, or null if that is in view. */
-export const placeEdgeArrow = (
+export const computeArrowPlacement = (
   direction: Vector3,
   { viewToHorizontal, fovDeg }: Pick<Camera, 'viewToHorizontal' | 'fovDeg'>,
   viewport: Viewport,

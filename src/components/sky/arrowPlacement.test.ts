@@ -1,7 +1,7 @@
 import { convertHorizontalToVector } from '@/astronomy/frames';
 import { computeLevelView } from '@/camera/levelView';
 
-import { placeEdgeArrow } from './placeEdgeArrow';
+import { computeArrowPlacement } from './arrowPlacement';
 
 const VIEWPORT = { widthPt: 400, heightPt: 800, pixelRatio: 1 };
 const AREA = { x: 0, y: 60, width: 400, height: 540 };
@@ -10,11 +10,16 @@ const CAMERA = {
   fovDeg: 60,
 };
 
-const placeArrowTo = (altitudeDeg, azimuthDeg) =>
-  placeEdgeArrow(convertHorizontalToVector({ altitudeDeg, azimuthDeg }), CAMERA, VIEWPORT, AREA);
+const computePlacementFor = (altitudeDeg, azimuthDeg) =>
+  computeArrowPlacement(
+    convertHorizontalToVector({ altitudeDeg, azimuthDeg }),
+    CAMERA,
+    VIEWPORT,
+    AREA,
+  );
 
 it('points to the upper left for an object above and behind the left shoulder', () => {
-  expect(placeArrowTo(27, 94.3)).toEqual({
+  expect(computePlacementFor(27, 94.3)).toEqual({
     rotationDeg: -39,
     remainingDeg: 144,
     offsetXPt: -168,
@@ -23,13 +28,13 @@ it('points to the upper left for an object above and behind the left shoulder', 
 });
 
 it('is absent for an object in view', () => {
-  expect(placeArrowTo(20, 260)).toBeNull();
+  expect(computePlacementFor(20, 260)).toBeNull();
 });
 
 it('points down to an object that a panel covers', () => {
-  expect(Math.abs(placeArrowTo(-45, 250).rotationDeg)).toBe(180);
+  expect(Math.abs(computePlacementFor(-45, 250).rotationDeg)).toBe(180);
 });
 
 it('is finite for the point directly behind the view', () => {
-  expect(Object.values(placeArrowTo(0, 70)).every(Number.isFinite)).toBe(true);
+  expect(Object.values(computePlacementFor(0, 70)).every(Number.isFinite)).toBe(true);
 });
