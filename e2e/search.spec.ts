@@ -26,7 +26,10 @@ test('lists exactly 88 constellations, and slews to the figure of the one picked
   await expect
     .poll(
       async () => {
-        for (const text of await rows.allInnerTexts()) listedNames.add(text.split('\n')[1]);
+        // Not innerText: it loses its line breaks in a row that the list has just unmounted.
+        for (const text of await rows.allTextContents()) {
+          listedNames.add(/[A-Z].*(?=Constellation ·)/.exec(text)[0]);
+        }
         await rows.last().scrollIntoViewIfNeeded();
         return listedNames.has('Vulpecula');
       },
